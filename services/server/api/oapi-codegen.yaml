@@ -1,0 +1,10 @@
+package: openapi
+output: internal/api/openapi/openapi.gen.go
+generate:
+  chi-server: true
+  strict-server: true
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms

@@ -1,0 +1,48 @@
+package seed
+
+import (
+	"context"
+
+	"duvak/server/internal/couples"
+	"duvak/server/internal/store"
+)
+
+const agreementDaysBeforeWedding = 240
+
+type demoCouple struct {
+	partnerNames []string
+	phone        string
+	// weddingDayOffset is the number of days from today to the wedding.
+	weddingDayOffset int
+	favouriteLimit   int
+}
+
+var demoCouples = []demoCouple{
+	{partnerNames: []string{"Elif", "Mert"}, phone: "0555 000 00 01", weddingDayOffset: -24, favouriteLimit: 20},
+	{partnerNames: []string{"Işıl", "Can"}, phone: "0555 000 00 02", weddingDayOffset: -58, favouriteLimit: 12},
+	{partnerNames: []string{"Zeynep", "Emre"}, phone: "0555 000 00 03", weddingDayOffset: -10, favouriteLimit: 80},
+	{partnerNames: []string{"Defne", "Kerem"}, phone: "0555 000 00 04", weddingDayOffset: 152, favouriteLimit: 80},
+	{partnerNames: []string{"Selin", "Arda"}, phone: "0555 000 00 05", weddingDayOffset: 236, favouriteLimit: 80},
+}
+
+func (s *seeder) seedCouple(ctx context.Context, demo demoCouple) error {
+	weddingDate := s.now.AddDate(0, 0, demo.weddingDayOffset)
+	s.clock.Set(weddingDate.AddDate(0, 0, -agreementDaysBeforeWedding))
+
+	credentials, err := s.services.Couples.CreateCouple(ctx, couples.Input{
+		PartnerNames:   demo.partnerNames,
+		Phone:          demo.phone,
+		WeddingDate:    weddingDate,
+		FavouriteLimit: demo.favouriteLimit,
+	})
+	if err != nil {
+		return err
+	}
+	return s.store.RunInTransaction(ctx, func(tx *store.Tx) error {
+		account, err := tx.GetAccountByCouple(ctx, credentials.Couple.ID)
+		if err != nil {
+			return err
+		}
+		return s.services.Auth.ResetPassword(ctx, tx, account, s.password)
+	})
+}

@@ -1,0 +1,37 @@
+package api_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"duvak/server/internal/apitest"
+)
+
+// sharedParameters are the path parameters that do not identify one couple's record.
+var sharedParameters = []string{}
+
+// ownedRecords holds one record of one couple for every path parameter of the API.
+type ownedRecords struct {
+	owner            apitest.Couple
+	valueByParameter map[string]string
+}
+
+func createOwnedRecords(t *testing.T, server *apitest.Server) ownedRecords {
+	t.Helper()
+	owner := server.CreateCouple()
+	return ownedRecords{owner: owner, valueByParameter: map[string]string{
+		"{coupleId}": owner.ID.String(),
+	}}
+}
+
+func (records ownedRecords) fillPattern(t *testing.T, pattern string) string {
+	t.Helper()
+	path := pattern
+	for parameter, value := range records.valueByParameter {
+		path = strings.ReplaceAll(path, parameter, value)
+	}
+	require.NotContains(t, path, "{", "createOwnedRecords has no value for a parameter of %s", pattern)
+	return path
+}

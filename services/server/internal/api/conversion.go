@@ -1,0 +1,25 @@
+package api
+
+import "duvak/server/internal/store"
+
+const defaultPageSize = 100
+
+func toPageRequest(cursor *string, limit *int) store.PageRequest {
+	return store.PageRequest{Cursor: getOrDefault(cursor, ""), Limit: getOrDefault(limit, defaultPageSize)}
+}
+
+func getOrDefault[T any](value *T, defaultValue T) T {
+	if value == nil {
+		return defaultValue
+	}
+	return *value
+}
+
+// convertAll never returns nil, so an empty list is encoded as [].
+func convertAll[From, To any](values []From, convert func(From) To) []To {
+	converted := make([]To, len(values))
+	for index, value := range values {
+		converted[index] = convert(value)
+	}
+	return converted
+}

@@ -1,0 +1,68 @@
+// Package api translates between HTTP and the feature services. It holds no business rules.
+package api
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net/http"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+
+	"duvak/server/internal/api/openapi"
+	"duvak/server/internal/apperror"
+	"duvak/server/internal/auth"
+	"duvak/server/internal/config"
+	"duvak/server/internal/couples"
+	"duvak/server/internal/notifications"
+)
+
+const compressionLevel = 5
+
+// Server implements the operations of the OpenAPI document.
+type Server struct {
+	Logger        *slog.Logger
+	Studio        config.Studio
+	CheckHealth   func(context.Context) error
+	Auth          *auth.Service
+	Couples       *couples.Service
+	Notifications *notifications.Service
+}
+
+// NewRouter returns the handler of every route.
+func NewRouter(server *Server) (chi.Router, error) {
+	operations, err := LoadOperations()
+	if err != nil {
+		return nil, fmt.Errorf("load OpenAPI document: %w", err)
+	}
+
+	router := chi.NewRouter()
+	router.Use(
+		middleware.RequestID,
+		server.logRequest,
+		server.recoverPanic,
+		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
+		// Operations whose responses may be cached replace this header.
+		middleware.SetHeader("Cache-Control", "no-store"),
+		middleware.Compress(compressionLevel, "application/json"),
+	)
+	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
+		server.writeError(w, r, apperror.New(apperror.KindNotFound, "not_found", "no route has this path"))
+	})
+	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
+		server.writeError(w, r, apperror.New(apperror.KindMethodNotAllowed, "method_not_allowed",
+			"this path does not support method=%s", r.Method))
+	})
+
+	handlers := openapi.NewStrictHandlerWithOptions(server, nil, openapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  server.writeDecodingError,
+		ResponseErrorHandlerFunc: server.writeError,
+	})
+	openapi.HandlerWithOptions(handlers, openapi.ChiServerOptions{
+		// With runs the middleware after routing, when the route pattern is known.
+		BaseRouter:       router.With(server.enforceOperation(operations)),
+		ErrorHandlerFunc: server.writeDecodingError,
+	})
+	return router, nil
+}

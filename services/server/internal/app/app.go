@@ -1,0 +1,92 @@
+// Package app wires the server. The production entry, the development entry and the tests all run
+// this wiring, and differ only in the Dependencies that they pass.
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"os"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+
+	"duvak/server/internal/api"
+	"duvak/server/internal/auth"
+	"duvak/server/internal/clock"
+	"duvak/server/internal/config"
+	"duvak/server/internal/couples"
+	"duvak/server/internal/notifications"
+	"duvak/server/internal/sms"
+	"duvak/server/internal/store"
+)
+
+// Dependencies holds what differs between production, development and tests.
+type Dependencies struct {
+	Store            *store.Store
+	Logger           *slog.Logger
+	Clock            clock.Clock
+	MessageSender    sms.MessageSender
+	PasswordHashCost int
+}
+
+// App is a wired server.
+type App struct {
+	Services *api.Server
+	Router   chi.Router
+
+	logger    *slog.Logger
+	jobRunner *river.Client[pgx.Tx]
+}
+
+// New wires the server. It refuses a database whose schema is not this build's.
+func New(ctx context.Context, settings config.Config, deps Dependencies) (*App, error) {
+	if err := deps.Store.CheckSchema(ctx); err != nil {
+		return nil, err
+	}
+	if err := os.MkdirAll(settings.MediaDir, 0o750); err != nil {
+		return nil, fmt.Errorf("create MEDIA_DIR: %w", err)
+	}
+
+	services := newServices(settings, deps)
+	router, err := api.NewRouter(services)
+	if err != nil {
+		return nil, err
+	}
+	jobRunner, err := newJobRunner(settings.Studio, deps, services)
+	if err != nil {
+		return nil, err
+	}
+	return &App{Services: services, Router: router, logger: deps.Logger, jobRunner: jobRunner}, nil
+}
+
+func newServices(settings config.Config, deps Dependencies) *api.Server {
+	authService := &auth.Service{
+		Store:     deps.Store,
+		Clock:     deps.Clock,
+		JWTSecret: []byte(settings.JWTSecret),
+		HashCost:  deps.PasswordHashCost,
+	}
+	notificationService := &notifications.Service{Store: deps.Store, Clock: deps.Clock}
+
+	return &api.Server{
+		Logger: deps.Logger,
+		Studio: settings.Studio,
+		CheckHealth: func(ctx context.Context) error {
+			_, mediaErr := os.Stat(settings.MediaDir)
+			return errors.Join(deps.Store.Pool.Ping(ctx), mediaErr)
+		},
+		Auth:          authService,
+		Notifications: notificationService,
+		Couples: &couples.Service{
+			Store:         deps.Store,
+			Clock:         deps.Clock,
+			Logger:        deps.Logger,
+			Studio:        settings.Studio,
+			Auth:          authService,
+			MessageSender: deps.MessageSender,
+		},
+	}
+}

@@ -1,0 +1,1 @@
+DROP TABLE notifications, sign_in_failures, sessions, accounts, couples;
