@@ -1,0 +1,2 @@
+export * from './input-limits.gen';
+export * from './schema.gen';
