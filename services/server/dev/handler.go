@@ -2,18 +2,24 @@ package main
 
 import (
 	"encoding/json"
+	"fmt"
 	"net/http"
+	"strconv"
 
 	"github.com/go-chi/cors"
+	"github.com/google/uuid"
 
 	"duvak/server/dev/fakes"
+	"duvak/server/dev/seed"
+	"duvak/server/internal/app"
+	"duvak/server/internal/photos"
 )
 
-// newHandler adds to the API what only development needs: control of the fakes under /dev, an
-// exported preview, and CORS for the preview that Metro serves.
-func newHandler(api http.Handler, messageSender *fakes.MessageSender, previewDir string) http.Handler {
+// newHandler adds to the API what only development needs: the fakes and test data under /dev,
+// an exported preview, and CORS for the preview that Metro serves.
+func newHandler(server *app.App, messageSender *fakes.MessageSender, previewDir string) http.Handler {
 	mux := http.NewServeMux()
-	mux.Handle("/", api)
+	mux.Handle("/", server.Router)
 
 	mux.HandleFunc("GET /dev/messages", func(w http.ResponseWriter, _ *http.Request) {
 		writeJSON(w, messageSender.ListMessages())
@@ -24,6 +30,7 @@ func newHandler(api http.Handler, messageSender *fakes.MessageSender, previewDir
 	mux.HandleFunc("DELETE /dev/message-failure", func(http.ResponseWriter, *http.Request) {
 		messageSender.SetFailing(false)
 	})
+	mux.HandleFunc("POST /dev/couples/{coupleId}/photos", newGeneratePhotosHandler(server.Services.Photos))
 
 	if previewDir != "" {
 		files := http.FileServer(http.Dir(previewDir))
@@ -38,6 +45,27 @@ func newHandler(api http.Handler, messageSender *fakes.MessageSender, previewDir
 		AllowedHeaders: []string{"*"},
 		MaxAge:         3600,
 	})(mux)
+}
+
+// newGeneratePhotosHandler publishes as many generated photos as the count parameter names.
+func newGeneratePhotosHandler(service *photos.Service) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) {
+		coupleID, err := uuid.Parse(r.PathValue("coupleId"))
+		if err != nil {
+			http.Error(w, "coupleId is not a UUID", http.StatusBadRequest)
+			return
+		}
+		photoCount, err := strconv.Atoi(r.URL.Query().Get("count"))
+		if err != nil || photoCount < 1 || photoCount > photos.MaxPhotosPerCouple {
+			http.Error(w, fmt.Sprintf("count is not from 1 to %d", photos.MaxPhotosPerCouple), http.StatusBadRequest)
+			return
+		}
+		if err := seed.GeneratePhotos(r.Context(), service, coupleID, photoCount); err != nil {
+			http.Error(w, err.Error(), http.StatusInternalServerError)
+			return
+		}
+		w.WriteHeader(http.StatusNoContent)
+	}
 }
 
 func writeJSON(w http.ResponseWriter, value any) {

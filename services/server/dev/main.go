@@ -94,5 +94,5 @@ func run(ctx context.Context, opts options) (err error) {
 	}
 	seed.PrintLogins(seed.Options{IsEmpty: opts.isEmpty})
 	fmt.Printf("API listening on http://%s\n", listener.Addr())
-	return server.Serve(ctx, listener, newHandler(server.Router, messageSender, opts.previewDir))
+	return server.Serve(ctx, listener, newHandler(server, messageSender, opts.previewDir))
 }

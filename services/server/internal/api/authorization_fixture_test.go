@@ -10,7 +10,7 @@ import (
 )
 
 // sharedParameters are the path parameters that do not identify one couple's record.
-var sharedParameters = []string{}
+var sharedParameters = []string{"{rendition}"}
 
 // ownedRecords holds one record of one couple for every path parameter of the API.
 type ownedRecords struct {
@@ -21,8 +21,12 @@ type ownedRecords struct {
 func createOwnedRecords(t *testing.T, server *apitest.Server) ownedRecords {
 	t.Helper()
 	owner := server.CreateCouple()
+	photo := server.PublishPhotos(owner, 1)[0]
 	return ownedRecords{owner: owner, valueByParameter: map[string]string{
-		"{coupleId}": owner.ID.String(),
+		"{coupleId}":  owner.ID.String(),
+		"{batchId}":   server.OpenBatch(owner).ID.String(),
+		"{photoId}":   photo.ID.String(),
+		"{rendition}": "thumbnail",
 	}}
 }
 

@@ -23,3 +23,19 @@ func convertAll[From, To any](values []From, convert func(From) To) []To {
 	}
 	return converted
 }
+
+func convertOptional[From, To any](value *From, convert func(From) To) *To {
+	if value == nil {
+		return nil
+	}
+	return new(convert(*value))
+}
+
+// omitZero returns nil for the zero value, which leaves an optional field out of a response.
+func omitZero[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}

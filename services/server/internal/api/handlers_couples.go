@@ -40,6 +40,9 @@ func (s *Server) GetCouple(ctx context.Context, request openapi.GetCoupleRequest
 	if err != nil {
 		return nil, err
 	}
+	if !getIdentity(ctx).IsStaff() {
+		couple.OpenBatch = nil
+	}
 	return openapi.GetCouple200JSONResponse(toCouple(couple)), nil
 }
 
@@ -64,6 +67,10 @@ func toCouple(couple store.Couple) openapi.Couple {
 		Stage:                     openapi.Stage(couple.Stage),
 		FavouriteLimit:            couple.FavouriteLimit,
 		SelectionStatus:           openapi.SelectionStatus(couple.SelectionStatus),
+		FavouriteCount:            couple.FavouriteCount,
+		PhotoCount:                couple.PhotoCount,
+		CoverPhoto:                convertOptional(couple.CoverPhoto, toPhotoSummary),
+		OpenBatch:                 convertOptional(couple.OpenBatch, toPhotoBatch),
 		CredentialsDeliveryStatus: deliveryStatus,
 		CredentialsIssuedAt:       couple.PasswordIssuedAt,
 		HasSignedIn:               couple.HasSignedIn,

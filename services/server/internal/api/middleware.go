@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"fmt"
 	"net/http"
 	"runtime/debug"
@@ -8,6 +9,8 @@ import (
 
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
+
+	"duvak/server/internal/api/openapi"
 )
 
 // logRequest logs the route pattern instead of the URL, whose query can hold personal data.
@@ -34,4 +37,17 @@ func (s *Server) recoverPanic(next http.Handler) http.Handler {
 		}()
 		next.ServeHTTP(w, r)
 	})
+}
+
+type httpRequestKey struct{}
+
+// attachHTTPRequest exposes the request, which generated handlers do not receive, to getHTTPRequest.
+func attachHTTPRequest(next openapi.StrictHandlerFunc, _ string) openapi.StrictHandlerFunc {
+	return func(ctx context.Context, w http.ResponseWriter, r *http.Request, request any) (any, error) {
+		return next(context.WithValue(ctx, httpRequestKey{}, r), w, r, request)
+	}
+}
+
+func getHTTPRequest(ctx context.Context) *http.Request {
+	return ctx.Value(httpRequestKey{}).(*http.Request)
 }

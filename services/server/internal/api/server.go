@@ -16,6 +16,7 @@ import (
 	"duvak/server/internal/config"
 	"duvak/server/internal/couples"
 	"duvak/server/internal/notifications"
+	"duvak/server/internal/photos"
 )
 
 const compressionLevel = 5
@@ -28,6 +29,7 @@ type Server struct {
 	Auth          *auth.Service
 	Couples       *couples.Service
 	Notifications *notifications.Service
+	Photos        *photos.Service
 }
 
 // NewRouter returns the handler of every route.
@@ -55,7 +57,8 @@ func NewRouter(server *Server) (chi.Router, error) {
 			"this path does not support method=%s", r.Method))
 	})
 
-	handlers := openapi.NewStrictHandlerWithOptions(server, nil, openapi.StrictHTTPServerOptions{
+	strictMiddlewares := []openapi.StrictMiddlewareFunc{attachHTTPRequest}
+	handlers := openapi.NewStrictHandlerWithOptions(server, strictMiddlewares, openapi.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  server.writeDecodingError,
 		ResponseErrorHandlerFunc: server.writeError,
 	})

@@ -92,9 +92,11 @@ func normalizeStrings(value any) any {
 	return value
 }
 
-// normalizeText trims text and converts it to NFC. It drops NUL, which PostgreSQL cannot store.
+// normalizeText trims text and converts it to NFC. It drops NUL and replaces invalid UTF-8, which
+// PostgreSQL cannot store.
 func normalizeText(text string) string {
-	return norm.NFC.String(strings.TrimSpace(strings.ReplaceAll(text, "\x00", "")))
+	storableText := strings.ToValidUTF8(strings.ReplaceAll(text, "\x00", ""), "\uFFFD")
+	return norm.NFC.String(strings.TrimSpace(storableText))
 }
 
 // convertValidationError omits the rejected value, which can be a password.

@@ -44,6 +44,7 @@ type Server struct {
 
 	t           testing.TB
 	coupleCount atomic.Int32
+	fileCount   atomic.Int32
 }
 
 // Couple is a created couple with a signed-in client.

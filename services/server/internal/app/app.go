@@ -5,9 +5,7 @@ package app
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
-	"os"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/jackc/pgx/v5"
@@ -18,7 +16,9 @@ import (
 	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
 	"duvak/server/internal/couples"
+	"duvak/server/internal/media"
 	"duvak/server/internal/notifications"
+	"duvak/server/internal/photos"
 	"duvak/server/internal/sms"
 	"duvak/server/internal/store"
 )
@@ -46,11 +46,12 @@ func New(ctx context.Context, settings config.Config, deps Dependencies) (*App, 
 	if err := deps.Store.CheckSchema(ctx); err != nil {
 		return nil, err
 	}
-	if err := os.MkdirAll(settings.MediaDir, 0o750); err != nil {
-		return nil, fmt.Errorf("create MEDIA_DIR: %w", err)
+	library, err := media.NewLibrary(settings.MediaDir, settings.Studio.TimeZone)
+	if err != nil {
+		return nil, err
 	}
 
-	services := newServices(settings, deps)
+	services := newServices(settings, deps, library)
 	router, err := api.NewRouter(services)
 	if err != nil {
 		return nil, err
@@ -62,7 +63,7 @@ func New(ctx context.Context, settings config.Config, deps Dependencies) (*App, 
 	return &App{Services: services, Router: router, logger: deps.Logger, jobRunner: jobRunner}, nil
 }
 
-func newServices(settings config.Config, deps Dependencies) *api.Server {
+func newServices(settings config.Config, deps Dependencies, library *media.Library) *api.Server {
 	authService := &auth.Service{
 		Store:     deps.Store,
 		Clock:     deps.Clock,
@@ -75,8 +76,7 @@ func newServices(settings config.Config, deps Dependencies) *api.Server {
 		Logger: deps.Logger,
 		Studio: settings.Studio,
 		CheckHealth: func(ctx context.Context) error {
-			_, mediaErr := os.Stat(settings.MediaDir)
-			return errors.Join(deps.Store.Pool.Ping(ctx), mediaErr)
+			return errors.Join(deps.Store.Pool.Ping(ctx), library.CheckWritable())
 		},
 		Auth:          authService,
 		Notifications: notificationService,
@@ -87,6 +87,13 @@ func newServices(settings config.Config, deps Dependencies) *api.Server {
 			Studio:        settings.Studio,
 			Auth:          authService,
 			MessageSender: deps.MessageSender,
+		},
+		Photos: &photos.Service{
+			Store:         deps.Store,
+			Clock:         deps.Clock,
+			Logger:        deps.Logger,
+			Library:       library,
+			Notifications: notificationService,
 		},
 	}
 }

@@ -45,6 +45,12 @@ type Couple struct {
 	PhoneE164          string
 	PasswordIssuedAt   time.Time
 	HasSignedIn        bool
+	FavouriteCount     int
+	SelectionVersion   int
+	// PhotoCount is the number of published photos.
+	PhotoCount int
+	CoverPhoto *PhotoSummary
+	OpenBatch  *PhotoBatchSummary
 }
 
 // CoupleDetails holds the columns of couples that staff enter.
@@ -65,7 +71,14 @@ type CoupleFilter struct {
 
 const selectCouples = `
 	SELECT couples.id, partner_names, wedding_date, stage, favourite_limit, selection_status,
-		are_credentials_sent, created_at, phone_e164, password_issued_at, has_signed_in
+		are_credentials_sent, created_at, phone_e164, password_issued_at, has_signed_in,
+		favourite_count, selection_version, photo_count,
+		(SELECT to_json(cover) FROM (
+			SELECT ` + photoSummaryColumns + ` FROM photos WHERE photos.id = couples.cover_photo_id
+		) AS cover) AS cover_photo,
+		(SELECT json_build_object('id', batches.id, 'photoCount', batches.photo_count)
+			FROM photo_batches AS batches
+			WHERE batches.couple_id = couples.id AND published_at IS NULL) AS open_batch
 	FROM couples JOIN accounts ON accounts.couple_id = couples.id`
 
 // InsertCouple stores a couple at the first stage.
