@@ -10,6 +10,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"path/filepath"
 	"syscall"
 
 	"golang.org/x/crypto/bcrypt"
@@ -78,7 +79,7 @@ func run(ctx context.Context, opts options) (err error) {
 	}
 
 	if data.isNew {
-		seedOptions := seed.Options{IsEmpty: opts.isEmpty, PhotosDir: os.Getenv("DEV_PHOTOS_DIR")}
+		seedOptions := seed.Options{IsEmpty: opts.isEmpty, PhotosDir: getPhotosDir()}
 		if err := seed.Run(ctx, settings, deps, seedOptions); err != nil {
 			data.isDisposable = true // Keeping it would skip the seed on the next start.
 			return fmt.Errorf("seed demo data: %w", err)
@@ -95,4 +96,14 @@ func run(ctx context.Context, opts options) (err error) {
 	seed.PrintLogins(seed.Options{IsEmpty: opts.isEmpty})
 	fmt.Printf("API listening on http://%s\n", listener.Addr())
 	return server.Serve(ctx, listener, newHandler(server, messageSender, opts.previewDir))
+}
+
+// getPhotosDir resolves DEV_PHOTOS_DIR against INIT_CWD, the directory in which npm was started,
+// because this process runs in services/server.
+func getPhotosDir() string {
+	photosDir := os.Getenv("DEV_PHOTOS_DIR")
+	if photosDir == "" || filepath.IsAbs(photosDir) {
+		return photosDir
+	}
+	return filepath.Join(os.Getenv("INIT_CWD"), photosDir)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"duvak/server/internal/couples"
+	"duvak/server/internal/photos"
 	"duvak/server/internal/store"
 )
 
@@ -15,12 +16,25 @@ type demoCouple struct {
 	// weddingDayOffset is the number of days from today to the wedding.
 	weddingDayOffset int
 	favouriteLimit   int
+	// gallery is nil for a couple without photos.
+	gallery *demoGallery
 }
 
 var demoCouples = []demoCouple{
-	{partnerNames: []string{"Elif", "Mert"}, phone: "0555 000 00 01", weddingDayOffset: -24, favouriteLimit: 20},
-	{partnerNames: []string{"Işıl", "Can"}, phone: "0555 000 00 02", weddingDayOffset: -58, favouriteLimit: 12},
-	{partnerNames: []string{"Zeynep", "Emre"}, phone: "0555 000 00 03", weddingDayOffset: -10, favouriteLimit: 80},
+	{
+		partnerNames: []string{"Elif", "Mert"}, phone: "0555 000 00 01", weddingDayOffset: -24, favouriteLimit: 20,
+		gallery: &demoGallery{maxPhotoCount: photos.MaxPhotosPerCouple, favouriteInterval: 3, maxFavouriteCount: 12},
+	},
+	{
+		partnerNames: []string{"Işıl", "Can"}, phone: "0555 000 00 02", weddingDayOffset: -58, favouriteLimit: 12,
+		gallery: &demoGallery{
+			startFraction: 0.35, maxPhotoCount: 16, favouriteInterval: 2, maxFavouriteCount: 12, isSubmitted: true,
+		},
+	},
+	{
+		partnerNames: []string{"Zeynep", "Emre"}, phone: "0555 000 00 03", weddingDayOffset: -10, favouriteLimit: 80,
+		gallery: &demoGallery{startFraction: 0.65, maxPhotoCount: 6},
+	},
 	{partnerNames: []string{"Defne", "Kerem"}, phone: "0555 000 00 04", weddingDayOffset: 152, favouriteLimit: 80},
 	{partnerNames: []string{"Selin", "Arda"}, phone: "0555 000 00 05", weddingDayOffset: 236, favouriteLimit: 80},
 }
@@ -38,11 +52,15 @@ func (s *seeder) seedCouple(ctx context.Context, demo demoCouple) error {
 	if err != nil {
 		return err
 	}
-	return s.store.RunInTransaction(ctx, func(tx *store.Tx) error {
+	err = s.store.RunInTransaction(ctx, func(tx *store.Tx) error {
 		account, err := tx.GetAccountByCouple(ctx, credentials.Couple.ID)
 		if err != nil {
 			return err
 		}
 		return s.services.Auth.ResetPassword(ctx, tx, account, s.password)
 	})
+	if err != nil || demo.gallery == nil {
+		return err
+	}
+	return s.seedGallery(ctx, credentials.Couple.ID, weddingDate, *demo.gallery)
 }

@@ -34,8 +34,9 @@ type seeder struct {
 	store    *store.Store
 	password auth.Password
 	// clock is moved into the past so that the demo records have a history.
-	clock *fakes.Clock
-	now   time.Time
+	clock        *fakes.Clock
+	now          time.Time
+	photoSources []photoSource
 }
 
 // Run seeds the database of deps. It wires its own server, with a clock that it can move.
@@ -59,6 +60,9 @@ func Run(ctx context.Context, settings config.Config, deps app.Dependencies, opt
 	}
 
 	s := &seeder{services: server.Services, store: deps.Store, password: password, clock: clock, now: now}
+	if s.photoSources, err = loadPhotoSources(options.PhotosDir); err != nil {
+		return err
+	}
 	for _, demo := range demoCouples {
 		if err := s.seedCouple(ctx, demo); err != nil {
 			return fmt.Errorf("seed couple: partner_names=%v: %w", demo.partnerNames, err)

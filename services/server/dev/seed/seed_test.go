@@ -1,0 +1,73 @@
+package seed_test
+
+import (
+	"log/slog"
+	"net/http"
+	"os"
+	"path/filepath"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"duvak/server/dev/seed"
+	"duvak/server/internal/api/openapi"
+	"duvak/server/internal/apitest"
+	"duvak/server/internal/app"
+)
+
+// runSeed returns the seeded couples by the name of their first partner.
+func runSeed(t *testing.T, server *apitest.Server, options seed.Options) (map[string]openapi.Couple, error) {
+	t.Helper()
+	// The seed creates its own staff account with this number.
+	_, err := server.Store.Pool.Exec(t.Context(),
+		`UPDATE accounts SET phone_e164 = '+905559999999' WHERE phone_e164 = $1`, apitest.StaffPhone)
+	require.NoError(t, err)
+
+	seedErr := seed.Run(t.Context(), server.Settings, app.Dependencies{
+		Store:            server.Store,
+		Logger:           slog.New(slog.DiscardHandler),
+		Clock:            server.Clock,
+		PasswordHashCost: bcrypt.MinCost,
+	}, options)
+
+	coupleByName := map[string]openapi.Couple{}
+	for _, couple := range apitest.Decode[openapi.CouplePage](server.Staff.Get("/couples"), http.StatusOK).Items {
+		coupleByName[couple.PartnerNames[0]] = couple
+	}
+	return coupleByName, seedErr
+}
+
+func TestDefaultSeedHasAnOpenASubmittedAndAnEmptyGallery(t *testing.T) {
+	t.Parallel()
+	couples, err := runSeed(t, apitest.StartServer(t), seed.Options{})
+
+	require.NoError(t, err)
+	assert.GreaterOrEqual(t, couples["Elif"].PhotoCount, 12)
+	assert.Positive(t, couples["Elif"].FavouriteCount)
+	assert.Equal(t, openapi.SelectionStatusOpen, couples["Elif"].SelectionStatus)
+	assert.Equal(t, openapi.SelectionStatusSubmitted, couples["Işıl"].SelectionStatus)
+	assert.NotEqual(t, couples["Elif"].CoverPhoto.Placeholder, couples["Zeynep"].CoverPhoto.Placeholder)
+	assert.Zero(t, couples["Defne"].PhotoCount)
+}
+
+func TestPhotosDirReplacesTheScenesAndSkipsOtherFiles(t *testing.T) {
+	t.Parallel()
+	server, photosDir := apitest.StartServer(t), t.TempDir()
+	for _, file := range append(server.NewJPEGs(2), apitest.File{Name: "notes.txt"}, apitest.File{Name: "empty.jpg"}) {
+		require.NoError(t, os.WriteFile(filepath.Join(photosDir, file.Name), file.Content, 0o600))
+	}
+
+	couples, err := runSeed(t, server, seed.Options{PhotosDir: photosDir})
+
+	require.NoError(t, err)
+	assert.Equal(t, 2, couples["Elif"].PhotoCount)
+}
+
+func TestPhotosDirWithoutImagesIsAnError(t *testing.T) {
+	t.Parallel()
+	_, err := runSeed(t, apitest.StartServer(t), seed.Options{PhotosDir: t.TempDir()})
+
+	assert.ErrorContains(t, err, "DEV_PHOTOS_DIR")
+}
