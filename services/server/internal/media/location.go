@@ -50,11 +50,13 @@ func hasLocationTag(data []byte) bool {
 	_, err := imagemeta.Decode(imagemeta.Options{
 		R:            bytes.NewReader(data),
 		ImageFormat:  imagemeta.JPEG,
-		Sources:      imagemeta.EXIF | imagemeta.IPTC,
+		Sources:      imagemeta.EXIF | imagemeta.IPTC | imagemeta.XMP,
 		LimitTagSize: uint32(len(data)),
 		ShouldHandleTag: func(tag imagemeta.TagInfo) bool {
 			// Cameras without a GPS fix write the version tag alone.
-			hasTag = hasTag || tag.Tag != "GPSVersionID" && locationNamePattern.MatchString(tag.Tag)
+			if name := getTagName(tag); name != "GPSVersionID" && locationNamePattern.MatchString(name) {
+				hasTag = true
+			}
 			return false
 		},
 	})

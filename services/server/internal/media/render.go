@@ -65,24 +65,22 @@ func makeRenditions(original *source) (renditions, error) {
 
 // renderUpright returns an upright sRGB JPEG without metadata. target is its size before rotation.
 func renderUpright(original *source, target size, quality int) ([]byte, error) {
+	data := original.embedDeclaredProfile(original.data)
 	options := newResizeOptions(original.size, target)
 	options.Background = white
-	options.OutputICC = "srgb" // a profile built into libvips; bimg applies it to tagged images only
-	if original.hasProfile {
-		// The pixels must reach the profile transform in the colour space that the profile describes.
-		options.Interpretation = original.interpretation
-	}
-	data := original.embedDeclaredProfile(original.data)
+	original.setColourOptions(&options)
 
-	// In a single call, bimg would rotate and re-encode the image at full size. Uncompressed TIFF
-	// carries the reduced image to a second call without loss.
-	if correction, isRotated := orientationCorrections[original.tags.orientation]; isRotated {
+	// In a single call, bimg would rotate and re-encode the image at full size, and would not flatten
+	// 16-bit greyscale. Uncompressed TIFF carries the reduced image to a second call without loss.
+	correction, isRotated := orientationCorrections[original.tags.orientation]
+	if isRotated || original.interpretation == bimg.InterpretationGREY16 {
 		options.Type = bimg.TIFF
 		reduced, err := bimg.Resize(data, options)
 		if err != nil {
 			return nil, original.wrapDecodeError(err)
 		}
 		data, options = reduced, correction
+		options.Background = white
 	}
 
 	rendered, err := encodeJPEG(data, options, quality)

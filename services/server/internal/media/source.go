@@ -6,12 +6,7 @@ import (
 	"strings"
 
 	"github.com/h2non/bimg"
-
-	"duvak/server/internal/media/icc"
-	"duvak/server/internal/media/jpegfile"
 )
-
-var adobeRGBSegment = jpegfile.NewICCSegment(icc.AdobeRGB.EncodeProfile())
 
 // interpretations maps the accepted libvips colour space names to their bimg values.
 var interpretations = map[string]bimg.Interpretation{
@@ -75,16 +70,6 @@ func (s *source) readHeader() error {
 		s.tags.orientation = 0 // libheif has applied the container's rotation, which EXIF repeats.
 	}
 	return nil
-}
-
-// embedDeclaredProfile returns data with an Adobe RGB profile if the source declares that colour
-// space by EXIF alone, which libvips and phones ignore. data is the source or a copy of it.
-func (s *source) embedDeclaredProfile(data []byte) []byte {
-	isUntaggedRGB := s.format == formatJPEG && s.interpretation == bimg.InterpretationSRGB && !s.hasProfile
-	if isUntaggedRGB && s.tags.interopIndex == interopIndexAdobeRGB {
-		return jpegfile.Insert(data, adobeRGBSegment)
-	}
-	return data
 }
 
 // wrapDecodeError turns a libvips error into a rejection. Only the rejection reaches the client,

@@ -33,6 +33,13 @@ type exifTags struct {
 // readEXIFTags returns the tags of the main image. Damaged metadata does not invalidate an image,
 // so the result has the tags that precede the damage.
 func readEXIFTags(data []byte, fileFormat *format) exifTags {
+	// libvips-based editors keep JPEG's identifier in the EXIF chunk of a WebP file, which imagemeta
+	// does not expect. The data after the identifier has the structure of a TIFF file.
+	if fileFormat == formatWebP {
+		if _, exif, hasIdentifier := bytes.Cut(data, []byte("Exif\x00\x00")); hasIdentifier {
+			data, fileFormat = exif, formatTIFF
+		}
+	}
 	var tags exifTags
 	_, _ = imagemeta.Decode(imagemeta.Options{
 		R:           bytes.NewReader(data),
@@ -46,9 +53,23 @@ func readEXIFTags(data []byte, fileFormat *format) exifTags {
 	return tags
 }
 
+// getTagName corrects imagemeta, which gives the two interoperability tags the names of the GPS
+// tags with the same numbers.
+func getTagName(tag imagemeta.TagInfo) string {
+	if strings.HasSuffix(tag.Namespace, "InteroperabilityIFD") {
+		switch tag.Tag {
+		case "GPSLatitudeRef":
+			return "InteropIndex"
+		case "GPSLatitude":
+			return "InteropVersion"
+		}
+	}
+	return tag.Tag
+}
+
 func (t *exifTags) setTag(tag imagemeta.TagInfo) {
 	text, _ := tag.Value.(string)
-	switch tag.Tag {
+	switch getTagName(tag) {
 	case "Orientation":
 		orientation, _ := tag.Value.(uint16)
 		t.orientation = int(orientation)

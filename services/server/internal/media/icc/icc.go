@@ -1,4 +1,4 @@
-// Package icc generates ICC version 2 display profiles from published colour space definitions.
+// Package icc generates and recognizes ICC matrix profiles of published RGB colour spaces.
 package icc
 
 import (
@@ -19,7 +19,21 @@ type ColourSpace struct {
 	Linearize func(encoded float64) float64
 }
 
-// AdobeRGB has the values of "Adobe RGB (1998) Color Image Encoding", sections 4.3.4 and 4.3.6.
+// SRGB is the colour space of IEC 61966-2-1.
+var SRGB = ColourSpace{
+	Description: "sRGB",
+	Red:         XYZ{0.43607, 0.22249, 0.01392},
+	Green:       XYZ{0.38515, 0.71687, 0.09708},
+	Blue:        XYZ{0.14307, 0.06061, 0.71410},
+	Linearize: func(encoded float64) float64 {
+		if encoded <= 0.04045 {
+			return encoded / 12.92
+		}
+		return math.Pow((encoded+0.055)/1.055, 2.4)
+	},
+}
+
+// AdobeRGB is the colour space of "Adobe RGB (1998) Color Image Encoding".
 var AdobeRGB = ColourSpace{
 	Description: "Compatible with Adobe RGB (1998)",
 	Red:         XYZ{0.60974, 0.31111, 0.01947},
@@ -34,6 +48,8 @@ const (
 	headerLength     = 128
 	tagEntryLength   = 12
 	curveSampleCount = 256
+	countLength      = 4
+	fixedPointScale  = 1 << 16
 )
 
 // EncodeProfile returns the matrix profile of the colour space.
@@ -86,7 +102,7 @@ func newTagValue(typeSignature string, payload []byte) []byte {
 func encodeXYZ(colour XYZ) []byte {
 	var encoded []byte
 	for _, component := range colour {
-		encoded = binary.BigEndian.AppendUint32(encoded, uint32(int32(math.Round(component*(1<<16)))))
+		encoded = binary.BigEndian.AppendUint32(encoded, uint32(int32(math.Round(component*fixedPointScale))))
 	}
 	return encoded
 }

@@ -41,6 +41,9 @@ var (
 	KindAdobe = Kind{0xee, "Adobe"}
 )
 
+// kindSingleChunkICC is chunk 1 of 1 of a colour profile.
+var kindSingleChunkICC = Kind{KindICC.marker, KindICC.identifier + "\x01\x01"}
+
 // Segment is a marker and the bytes up to the next one. A scan includes its entropy-coded data.
 type Segment []byte
 
@@ -108,8 +111,17 @@ func NewSegment(kind Kind, payload []byte) Segment {
 
 // NewICCSegment returns the segment that embeds a colour profile of at most 65,519 bytes.
 func NewICCSegment(profile []byte) Segment {
-	const chunkNumber, chunkCount = 1, 1
-	return NewSegment(KindICC, append([]byte{chunkNumber, chunkCount}, profile...))
+	return NewSegment(kindSingleChunkICC, profile)
+}
+
+// FindICCProfile returns the colour profile if it is stored in one of segments, and nil otherwise.
+func FindICCProfile(segments []Segment) []byte {
+	for _, segment := range segments {
+		if segment.HasKind(kindSingleChunkICC) {
+			return segment[headerLength+len(kindSingleChunkICC.identifier):]
+		}
+	}
+	return nil
 }
 
 // Insert returns a copy of data with segment after the start-of-image marker.

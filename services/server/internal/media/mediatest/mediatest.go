@@ -36,6 +36,8 @@ type Options struct {
 	SubSeconds string
 	// Offset is the UTC offset of CaptureTime, such as "+03:00".
 	Offset string
+	// InteropIndex declares the colour space as a camera does: "R98" is sRGB, "R03" is Adobe RGB.
+	InteropIndex string
 	// HasGPS adds EXIF coordinates.
 	HasGPS bool
 }
@@ -55,7 +57,7 @@ func EncodePixels(t testing.TB, pixels image.Image, options Options) []byte {
 	t.Helper()
 	var encoded bytes.Buffer
 	require.NoError(t, jpeg.Encode(&encoded, pixels, &jpeg.Options{Quality: 100}))
-	if options.Orientation == 0 && options.CaptureTime == "" && !options.HasGPS {
+	if options.Orientation == 0 && options.CaptureTime == "" && options.InteropIndex == "" && !options.HasGPS {
 		return encoded.Bytes()
 	}
 	return jpegfile.Insert(encoded.Bytes(), encodeEXIF(options))
@@ -78,6 +80,8 @@ func encodeEXIF(options Options) jpegfile.Segment {
 			jpegfile.NewTextField(jpegfile.TagDateTimeOriginal, options.CaptureTime),
 			jpegfile.NewTextField(jpegfile.TagOffsetTimeOriginal, options.Offset),
 			jpegfile.NewTextField(jpegfile.TagSubSecTimeOriginal, options.SubSeconds),
+			jpegfile.NewDirectoryField(jpegfile.TagInteropDirectory,
+				jpegfile.NewTextField(jpegfile.TagInteropIndex, options.InteropIndex)),
 		),
 		gpsDirectory,
 	)
