@@ -6,13 +6,13 @@ import (
 	"fmt"
 	"io"
 	"iter"
-	"runtime"
 	"runtime/debug"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/errgroup"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/media"
 	"duvak/server/internal/store"
 )
 
@@ -69,7 +69,7 @@ func (s *Service) UploadPhotos(ctx context.Context, batchID uuid.UUID, scene str
 	}
 	workers, workerCtx := errgroup.WithContext(ctx)
 	// The limit pauses reading, which bounds the number of temporary files.
-	workers.SetLimit(runtime.GOMAXPROCS(0))
+	workers.SetLimit(media.CountWorkers() + 1)
 	request := uploadRequest{Service: s, batch: batch, scene: scene, workers: workers}
 
 	results, receiveErr := request.receiveFiles(workerCtx, files)

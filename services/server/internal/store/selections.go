@@ -28,8 +28,8 @@ func (q Queries) GetSelection(ctx context.Context, coupleID uuid.UUID) (Selectio
 	selection, err := queryRow[Selection](ctx, q.db, `
 		SELECT selection_status AS status, selection_version AS version, favourite_limit,
 			selection_submitted_at AS submitted_at,
-			ARRAY(SELECT id FROM photos WHERE couple_id = $1 AND is_favourite ORDER BY `+galleryOrder+`)
-				AS favourite_photo_ids
+			(SELECT coalesce(array_agg(id ORDER BY `+galleryOrder+`), '{}')
+				FROM photos WHERE couple_id = $1 AND is_favourite) AS favourite_photo_ids
 		FROM couples WHERE id = $1`,
 		coupleID)
 	return selection, wrapError(err, "get selection: couple_id=%s", coupleID)
