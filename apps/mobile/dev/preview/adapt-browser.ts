@@ -1,0 +1,15 @@
+// Makes react-native-web behave like a phone where the app depends on it.
+import { BackHandler, TextInput } from 'react-native';
+
+// BottomSheetTextInput calls this on blur, and react-native-web has only the older name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+// react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => {} });
+
+// A phone draws no focus ring inside a text field, and no scrollbar that takes up width.
+const style = document.createElement('style');
+style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+document.head.append(style);

@@ -1,0 +1,18 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../i18n/error-message';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      action={{ label: t('common.actions.retry'), onPress: onRetry }}
+      icon={CloudOff}
+      message={getErrorMessage(error)}
+      tint="warning"
+      title={t('common.loadFailed')}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+
+import { MoreScreen } from '../screens/couple/MoreScreen';
+import { createTabOptions, renderTabBar } from './tab-options';
+
+export type CoupleTabParamList = {
+  More: undefined;
+};
+
+const Tabs = createBottomTabNavigator<CoupleTabParamList>();
+
+export function CoupleTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar}>
+      <Tabs.Screen
+        component={MoreScreen}
+        name="More"
+        options={createTabOptions(t('common.tabs.more'), Ellipsis)}
+      />
+    </Tabs.Navigator>
+  );
+}

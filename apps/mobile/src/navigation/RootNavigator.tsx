@@ -1,0 +1,51 @@
+import type { Role } from '@duvak/api-types';
+import { colors } from '@duvak/theme';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { StackNavigationOptions } from '@react-navigation/stack';
+
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CoupleTabs } from './CoupleTabs';
+import { accountScreens } from './groups/account-screens';
+import { photoScreens } from './groups/photo-screens';
+import { coupleManagementScreens } from './groups/couple-management-screens';
+import { Stack } from './stack';
+import { StaffTabs } from './StaffTabs';
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.background },
+};
+
+// Without `flex`, a card can grow to its content, and a list in it then mounts every cell.
+const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** Registers only the screens of `role`, or Sign-in while there is none. */
+export function RootNavigator({ role }: { role: Role | undefined }) {
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }} theme={THEME}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          {!role && <Stack.Screen component={SignInScreen} name="SignIn" />}
+          {role === 'couple' && (
+            <>
+              <Stack.Screen component={CoupleTabs} name="CoupleTabs" />
+            </>
+          )}
+          {role === 'staff' && (
+            <>
+              <Stack.Screen component={StaffTabs} name="StaffTabs" />
+              {coupleManagementScreens}
+            </>
+          )}
+          {role && (
+            <>
+              {accountScreens}
+              {photoScreens}
+            </>
+          )}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

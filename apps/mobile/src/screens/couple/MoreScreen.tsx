@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '../../components/Header';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionLabel } from '../../components/SectionLabel';
+import { AccountCard } from '../../components/settings/AccountCard';
+import { ContactStudioRow } from '../../components/settings/ContactStudioRow';
+import { LanguageRow } from '../../components/settings/LanguageRow';
+import { SignOutRow } from '../../components/settings/SignOutRow';
+import { useCouple } from '../../hooks/use-couples';
+import { useOwnCoupleId } from '../../stores/account-scope';
+import { formatPartnerNames } from '../../utils/text';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const couple = useCouple(useOwnCoupleId()).data;
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.more')} />}>
+      <ScrollContent>
+        <AccountCard name={couple && formatPartnerNames(couple.partnerNames)} />
+        <SectionLabel>{t('settings.preferences')}</SectionLabel>
+        <RowGroup>
+          <LanguageRow />
+        </RowGroup>
+        <SectionLabel>{t('settings.account')}</SectionLabel>
+        <RowGroup>
+          <ContactStudioRow />
+          <SignOutRow />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { StackHeader } from '../../components/Header';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { AccountCard } from '../../components/settings/AccountCard';
+import { LanguageRow } from '../../components/settings/LanguageRow';
+import { SignOutRow } from '../../components/settings/SignOutRow';
+import { useAccountScope } from '../../stores/account-scope';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const { account } = useAccountScope();
+
+  return (
+    <Screen header={<StackHeader title={t('settings.account')} />}>
+      <ScrollContent>
+        <AccountCard name={account.staffName} />
+        <RowGroup>
+          <LanguageRow />
+          <SignOutRow />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import type { DeviceServices } from '../device-services';
+
+export const nativeServices = {} as DeviceServices;

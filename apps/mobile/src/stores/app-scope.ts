@@ -1,0 +1,35 @@
+import { createContext, use } from 'react';
+
+import { createApiClient, type ApiClient } from '../services/api-client';
+import type { DeviceServices } from '../services/device-services';
+import { createSessionStore, type SessionStore } from './session-store';
+
+/** The dependencies that live as long as the app. */
+export interface AppScope {
+  apiUrl: string;
+  services: DeviceServices;
+  /** Sends no token. */
+  publicApi: ApiClient;
+  sessionStore: SessionStore;
+}
+
+export const AppContext = createContext<AppScope | null>(null);
+
+export function createAppScope(apiUrl: string, services: DeviceServices): AppScope {
+  return {
+    apiUrl,
+    services,
+    publicApi: createApiClient({ apiUrl }),
+    sessionStore: createSessionStore(services.tokenStorage),
+  };
+}
+
+export function useAppScope() {
+  const scope = use(AppContext);
+  if (!scope) throw new Error('useAppScope must be called inside <App>');
+  return scope;
+}
+
+export function useServices() {
+  return useAppScope().services;
+}
