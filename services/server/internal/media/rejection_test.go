@@ -2,7 +2,6 @@ package media_test
 
 import (
 	"bytes"
-	"encoding/binary"
 	"image"
 	"io"
 	"math/rand/v2"
@@ -140,11 +139,7 @@ func TestUndecodableHEICNamesTheCause(t *testing.T) {
 
 func TestPixelLimitIsCheckedFromTheHeader(t *testing.T) {
 	t.Parallel()
-	const startOfFrameMarker, heightOffset, widthOffset = "\xff\xc0", 3, 5
-	data := mediatest.EncodeJPEG(t, mediatest.Options{})
-	_, frame, _ := bytes.Cut(data, []byte(startOfFrameMarker))
-	binary.BigEndian.PutUint16(frame[heightOffset:], 10_001)
-	binary.BigEndian.PutUint16(frame[widthOffset:], 20_000)
+	data := mediatest.EncodeJPEGHeader(t, 20_000, 10_001)
 
 	assertRejected(t, data, "image_too_many_pixels", "20000x10001 pixels exceeds the limit of 200 megapixels")
 }

@@ -30,11 +30,6 @@ var orientationCorrections = map[int]bimg.Options{
 	8: {Rotate: bimg.D270},
 }
 
-func init() {
-	// No operation is repeated, so the cache would only retain decoded images.
-	bimg.VipsCacheSetMax(0)
-}
-
 type renditions struct {
 	preview     []byte
 	thumbnail   []byte

@@ -8,11 +8,10 @@ import (
 	"fmt"
 	"io"
 	"os"
-	"path/filepath"
 )
 
 // copyBufferSize is the number of bytes written per system call while a file is received.
-const copyBufferSize = 128 << 10
+const copyBufferSize = 32 << 10
 
 // Upload is a received file that is not stored yet.
 type Upload struct {
@@ -61,7 +60,7 @@ func (u *Upload) writeOriginal(reader io.Reader) error {
 	writer := bufio.NewWriterSize(io.MultiWriter(file, hash), copyBufferSize)
 	u.ByteCount, err = writer.ReadFrom(io.LimitReader(reader, MaxByteCount+1))
 	if err := errors.Join(err, writer.Flush(), file.Close()); err != nil {
-		return fmt.Errorf("receive %s: %w", filepath.Base(u.directory), err)
+		return fmt.Errorf("receive file: byte_count=%d: %w", u.ByteCount, err)
 	}
 	if u.ByteCount > MaxByteCount {
 		return errTooLarge

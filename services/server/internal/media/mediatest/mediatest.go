@@ -4,6 +4,7 @@ package mediatest
 import (
 	"bytes"
 	"cmp"
+	"encoding/binary"
 	"image"
 	"image/color"
 	"image/draw"
@@ -61,6 +62,17 @@ func EncodePixels(t testing.TB, pixels image.Image, options Options) []byte {
 		return encoded.Bytes()
 	}
 	return jpegfile.Insert(encoded.Bytes(), encodeEXIF(options))
+}
+
+// EncodeJPEGHeader returns a small JPEG file whose header declares the given size.
+func EncodeJPEGHeader(t testing.TB, width, height uint16) []byte {
+	t.Helper()
+	const startOfFrameMarker, heightOffset, widthOffset = "\xff\xc0", 3, 5
+	data := EncodeJPEG(t, Options{})
+	_, frame, _ := bytes.Cut(data, []byte(startOfFrameMarker))
+	binary.BigEndian.PutUint16(frame[heightOffset:], height)
+	binary.BigEndian.PutUint16(frame[widthOffset:], width)
+	return data
 }
 
 func encodeEXIF(options Options) jpegfile.Segment {
