@@ -71,6 +71,24 @@ paths:
           description: The session is revoked.
         default: { $ref: '#/components/responses/Problem' }
 
+  /auth/password:
+    put:
+      operationId: changePassword
+      summary: Change the caller's password and revoke the account's other sessions
+      description: |
+        Returns 422 `incorrect_password` or `password_too_long`. A wrong `currentPassword` counts as
+        a failed sign-in, so the route can also return 429 `sign_in_locked`.
+      x-roles: [couple, staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChangeInput' }
+      responses:
+        '204':
+          description: The password is changed.
+        default: { $ref: '#/components/responses/Problem' }
+
   /couples:
     get:
       operationId: listCouples
@@ -82,6 +100,10 @@ paths:
           description: Names, ignoring case and diacritics, or digits of a phone number.
           allowEmptyValue: true
           schema: { type: string, maxLength: 100 }
+        - name: hasPendingActions
+          in: query
+          description: Selects the couples with, or without, `pendingActions`.
+          schema: { type: boolean }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -116,6 +138,70 @@ paths:
       operationId: getCouple
       summary: Get a couple
       x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The couple.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Couple' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: updateCouple
+      summary: Replace a couple's details
+      description: |
+        A new phone number becomes the username. Returns 409 `phone_in_use` or
+        `favourite_limit_below_count`, with `field`.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CoupleUpdateInput' }
+      responses:
+        '200':
+          description: The couple.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Couple' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/stage:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    put:
+      operationId: setStage
+      summary: Move a couple to any stage and notify it
+      description: |
+        The current stage changes nothing. An earlier stage without `isRollbackConfirmed` returns
+        409 `rollback_not_confirmed`.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/StageInput' }
+      responses:
+        '200':
+          description: The couple.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Couple' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/cover:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    put:
+      operationId: setCover
+      summary: Choose one of the couple's published photos as its cover
+      description: |
+        Any other photo returns 404.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CoverInput' }
       responses:
         '200':
           description: The couple.
@@ -364,6 +450,408 @@ paths:
               schema: { $ref: '#/components/schemas/Selection' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /album-options:
+    get:
+      operationId: listAlbumOptions
+      summary: List models and colours, oldest first; couples receive only active ones
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The options.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumOptionList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createAlbumOption
+      summary: Add a model or a colour
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AlbumOptionInput' }
+      responses:
+        '201':
+          description: The option.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumOption' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /album-options/{optionId}:
+    parameters:
+      - $ref: '#/components/parameters/OptionId'
+    put:
+      operationId: updateAlbumOption
+      summary: Replace an option's details
+      description: |
+        `kind` cannot change. A deactivated option stays on the designs that have it.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AlbumOptionInput' }
+      responses:
+        '200':
+          description: The option.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumOption' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/album-design:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: getAlbumDesign
+      summary: Get a couple's album design
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The design, if the couple has saved one.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumDesignResult' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: saveAlbumDesign
+      summary: Save the design; a new one is a draft and a submitted one stays submitted
+      description: |
+        Returns 409 `album_design_locked`, or 422 `album_option_unavailable` with `field`.
+      x-roles: [couple]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AlbumDesignInput' }
+      responses:
+        '200':
+          description: The design.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumDesign' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/album-design/submit:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: submitAlbumDesign
+      summary: Send the saved design to the studio and notify staff
+      description: |
+        Idempotent. Returns 409 `album_design_missing` or `album_design_locked`.
+      x-roles: [couple]
+      responses:
+        '200':
+          description: The submitted design.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumDesign' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/album-design/accept:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: acceptAlbumDesign
+      summary: Lock a submitted design and notify the couple
+      description: |
+        Idempotent. Returns 409 `album_design_missing`, `album_design_not_submitted` or
+        `album_design_changed`.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AcceptAlbumDesignInput' }
+      responses:
+        '200':
+          description: The accepted design.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumDesign' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/album-design/reopen:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: reopenAlbumDesign
+      summary: Make a submitted or accepted design a draft and notify the couple
+      description: |
+        Idempotent. Returns 409 `album_design_missing`.
+      x-roles: [staff]
+      responses:
+        '200':
+          description: The draft.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlbumDesign' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/songs:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: listSongs
+      summary: List a couple's songs in order
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The songs.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SongList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createSong
+      summary: Add a song
+      description: |
+        Returns 409 `song_limit_reached` or `songs_locked`.
+      x-roles: [couple]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SongInput' }
+      responses:
+        '201':
+          description: The song.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Song' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /songs/{songId}:
+    parameters:
+      - $ref: '#/components/parameters/SongId'
+    put:
+      operationId: updateSong
+      summary: Replace a song's details
+      description: |
+        Returns 409 `songs_locked`.
+      x-roles: [couple]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SongInput' }
+      responses:
+        '200':
+          description: The song.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Song' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteSong
+      summary: Delete a song
+      description: |
+        Returns 409 `songs_locked`.
+      x-roles: [couple]
+      responses:
+        '204':
+          description: The song is deleted.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/delivery-links:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: listDeliveryLinks
+      summary: List a couple's links, newest first; couples receive no hidden ones
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The links.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeliveryLinkList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createDeliveryLink
+      summary: Add a link, hidden or published
+      description: |
+        The couple receives `links_open` whenever a link becomes open, on this route or another.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeliveryLinkInput' }
+      responses:
+        '201':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeliveryLink' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /delivery-links/{linkId}:
+    parameters:
+      - $ref: '#/components/parameters/LinkId'
+    put:
+      operationId: updateDeliveryLink
+      summary: Replace a link's details
+      description: |
+        An expired link opens again if `expiresAt` changes and is not in the past.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeliveryLinkUpdateInput' }
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeliveryLink' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteDeliveryLink
+      summary: Delete a link
+      x-roles: [staff]
+      responses:
+        '204':
+          description: The link is deleted.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /delivery-links/{linkId}/publish:
+    parameters:
+      - $ref: '#/components/parameters/LinkId'
+    post:
+      operationId: publishDeliveryLink
+      summary: Show a hidden link to the couple
+      description: |
+        Idempotent. Returns 422 `expiry_in_past` if the hidden link has passed its `expiresAt`.
+      x-roles: [staff]
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeliveryLink' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /delivery-links/{linkId}/extend:
+    parameters:
+      - $ref: '#/components/parameters/LinkId'
+    post:
+      operationId: extendDeliveryLink
+      summary: Set a new expiry date, which opens an expired link again
+      description: |
+        Returns 422 `expiry_in_past`.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeliveryLinkExtensionInput' }
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeliveryLink' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /delivery-links/{linkId}/expire:
+    parameters:
+      - $ref: '#/components/parameters/LinkId'
+    post:
+      operationId: expireDeliveryLink
+      summary: Expire a link now
+      description: |
+        Idempotent. A hidden link returns 409 `link_not_published`.
+      x-roles: [staff]
+      responses:
+        '200':
+          description: The link.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeliveryLink' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /guide-notes:
+    get:
+      operationId: listGuideNotes
+      summary: List the shoot guide in order
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The notes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideNoteList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createGuideNote
+      summary: Add a note at the end
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GuideNoteInput' }
+      responses:
+        '201':
+          description: The note.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideNote' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /guide-notes/order:
+    put:
+      operationId: reorderGuideNotes
+      summary: Set the order of all notes
+      description: |
+        Returns 409 `guide_notes_changed` unless `noteIds` names every note once.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GuideNoteOrderInput' }
+      responses:
+        '200':
+          description: The notes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideNoteList' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /guide-notes/{noteId}:
+    parameters:
+      - $ref: '#/components/parameters/NoteId'
+    put:
+      operationId: updateGuideNote
+      summary: Replace a note's title and text
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/GuideNoteInput' }
+      responses:
+        '200':
+          description: The note.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GuideNote' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteGuideNote
+      summary: Delete a note
+      x-roles: [staff]
+      responses:
+        '204':
+          description: The note is deleted.
+        default: { $ref: '#/components/responses/Problem' }
+
   /notifications:
     get:
       operationId: listNotifications
@@ -397,6 +885,26 @@ components:
       schema: { type: string, format: uuid }
     PhotoId:
       name: photoId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    OptionId:
+      name: optionId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    SongId:
+      name: songId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    LinkId:
+      name: linkId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    NoteId:
+      name: noteId
       in: path
       required: true
       schema: { type: string, format: uuid }
@@ -443,39 +951,56 @@ components:
     ErrorCode:
       type: string
       enum:
+        - album_design_changed
+        - album_design_locked
+        - album_design_missing
+        - album_design_not_submitted
+        - album_option_unavailable
         - batch_published
         - body_too_large
+        - expiry_in_past
+        - favourite_limit_below_count
         - favourite_limit_reached
         - forbidden
+        - guide_notes_changed
         - image_corrupt
         - image_too_large
         - image_too_many_pixels
         - image_unsupported_format
         - image_unsupported_heic
+        - incorrect_password
         - internal_error
         - invalid_credentials
+        - invalid_link
         - invalid_phone
+        - link_not_https
+        - link_not_published
         - malformed_request
         - method_not_allowed
         - not_found
+        - password_too_long
         - phone_in_use
         - photo_limit_reached
+        - rollback_not_confirmed
         - selection_changed
         - selection_empty
         - selection_locked
         - service_unavailable
         - sign_in_locked
+        - song_limit_reached
+        - songs_locked
         - too_many_files
         - unauthenticated
         - validation_failed
 
     Studio:
       type: object
-      required: [name, phoneE164, timeZone]
+      required: [name, phoneE164, timeZone, today]
       properties:
         name: { type: string }
         phoneE164: { type: string }
         timeZone: { type: string, example: Europe/Istanbul }
+        today: { type: string, format: date, description: The current date in `timeZone`. }
 
     Role:
       type: string
@@ -497,6 +1022,13 @@ components:
       properties:
         phone: { type: string, maxLength: 40, description: As typed; the default region is TR. }
         password: { type: string, maxLength: 200 }
+
+    PasswordChangeInput:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { type: string, minLength: 1, maxLength: 200 }
+        newPassword: { type: string, minLength: 10, maxLength: 72, description: At most 72 bytes. }
 
     Session:
       type: object
@@ -527,6 +1059,8 @@ components:
         - phoneE164
         - weddingDate
         - stage
+        - timeline
+        - pendingActions
         - favouriteLimit
         - favouriteCount
         - selectionStatus
@@ -541,6 +1075,14 @@ components:
         phoneE164: { type: string }
         weddingDate: { type: string, format: date }
         stage: { $ref: '#/components/schemas/Stage' }
+        timeline:
+          type: array
+          description: |
+            The stages up to the current one, in order. A skipped stage is absent. Moving backward
+            removes the later stages and keeps the date of a stage that was reached before.
+          items: { $ref: '#/components/schemas/TimelineEntry' }
+        pendingActions: { type: array, items: { $ref: '#/components/schemas/PendingAction' } }
+        albumDesignStatus: { $ref: '#/components/schemas/AlbumDesignStatus' }
         favouriteLimit: { type: integer }
         favouriteCount: { type: integer }
         selectionStatus: { $ref: '#/components/schemas/SelectionStatus' }
@@ -566,6 +1108,46 @@ components:
         phone: { type: string, maxLength: 40, description: As typed; the default region is TR. }
         weddingDate: { type: string, format: date }
         favouriteLimit: { type: integer, minimum: 1, maximum: 1000, default: 80 }
+
+    CoupleUpdateInput:
+      type: object
+      required: [partnerNames, phone, weddingDate, favouriteLimit]
+      properties:
+        partnerNames:
+          type: array
+          minItems: 2
+          maxItems: 2
+          items: { type: string, minLength: 1, maxLength: 60 }
+        phone: { type: string, maxLength: 40, description: As typed; the default region is TR. }
+        weddingDate: { type: string, format: date }
+        favouriteLimit: { type: integer, minimum: 1, maximum: 1000 }
+
+    StageInput:
+      type: object
+      required: [stage]
+      properties:
+        stage: { $ref: '#/components/schemas/Stage' }
+        isRollbackConfirmed: { type: boolean }
+
+    TimelineEntry:
+      type: object
+      required: [stage, reachedOn]
+      properties:
+        stage: { $ref: '#/components/schemas/Stage' }
+        reachedOn: { type: string, format: date, description: In the studio's time zone. }
+
+    PendingAction:
+      type: string
+      description: |
+        What waits for staff: a submitted selection before the stage `album_production`, or a
+        submitted album design.
+      enum: [review_selection, review_album_design]
+
+    CoverInput:
+      type: object
+      required: [photoId]
+      properties:
+        photoId: { type: string, format: uuid }
 
     CouplePage:
       type: object
@@ -680,9 +1262,224 @@ components:
         version: { type: integer, description: The version that the couple reviewed. }
       example: { version: 1 }
 
+    AlbumOptionKind:
+      type: string
+      enum: [model, color]
+
+    AlbumOption:
+      type: object
+      required: [id, kind, name, active]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/AlbumOptionKind' }
+        name: { type: string }
+        swatchHex: { type: string, description: Present for a colour., example: '#2f4a3c' }
+        active: { type: boolean }
+
+    AlbumOptionInput:
+      type: object
+      required: [kind, name]
+      properties:
+        kind: { $ref: '#/components/schemas/AlbumOptionKind' }
+        name: { type: string, minLength: 1, maxLength: 40 }
+        swatchHex:
+          type: string
+          description: Required for a colour and ignored for a model.
+          pattern: '^#?[0-9a-fA-F]{6}$'
+        active: { type: boolean, default: true }
+
+    AlbumOptionList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/AlbumOption' } }
+        nextCursor: { type: string, nullable: true, description: Null; the list has one page. }
+
+    AlbumDesignStatus:
+      type: string
+      enum: [draft, submitted, accepted]
+
+    AlbumDesign:
+      type: object
+      description: '`model` and `coverColor` are present even if they are no longer active.'
+      required:
+        [id, modelId, coverColorId, model, coverColor, coverText, status, version, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        modelId: { type: string, format: uuid }
+        coverColorId: { type: string, format: uuid }
+        model: { $ref: '#/components/schemas/AlbumOption' }
+        coverColor: { $ref: '#/components/schemas/AlbumOption' }
+        coverText: { type: string }
+        status: { $ref: '#/components/schemas/AlbumDesignStatus' }
+        version: { type: integer, description: 'Increases when the model, colour or text changes.' }
+        updatedAt: { type: string, format: date-time }
+
+    AlbumDesignResult:
+      type: object
+      properties:
+        design: { $ref: '#/components/schemas/AlbumDesign' }
+
+    AlbumDesignInput:
+      type: object
+      required: [modelId, coverColorId, coverText]
+      properties:
+        modelId: { type: string, format: uuid }
+        coverColorId: { type: string, format: uuid }
+        coverText: { type: string, minLength: 1, maxLength: 40 }
+      example:
+        modelId: 0198c5a0-0000-7000-8000-000000000001
+        coverColorId: 0198c5a0-0000-7000-8000-000000000002
+        coverText: Elif & Mert
+
+    AcceptAlbumDesignInput:
+      type: object
+      required: [version]
+      properties:
+        version: { type: integer, description: The version that staff reviewed. }
+
+    Song:
+      type: object
+      required: [id, title, artist, order]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        artist: { type: string }
+        link: { type: string }
+        order: { type: integer, description: From 1 to 3. }
+
+    SongInput:
+      type: object
+      required: [title, artist]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 100 }
+        artist: { type: string, minLength: 1, maxLength: 100 }
+        link:
+          type: string
+          maxLength: 2000
+          description: |
+            As pasted: the scheme may be missing, and text may surround the link. Empty means none.
+            Other input returns 422 `invalid_link` or `link_not_https`, with `field`.
+      example: { title: At Last, artist: Etta James }
+
+    SongList:
+      type: object
+      required: [items, nextCursor, isLocked, songLimit]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Song' } }
+        nextCursor: { type: string, nullable: true, description: Null; the list has one page. }
+        isLocked: { type: boolean, description: True from the stage `editing` on. }
+        songLimit: { type: integer }
+
+    DeliveryLinkKind:
+      type: string
+      enum: [photos, film, clip]
+
+    DeliveryLinkState:
+      type: string
+      enum: [hidden, open, expired]
+
+    DeliveryLink:
+      type: object
+      required: [id, kind, label, state]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/DeliveryLinkKind' }
+        label: { type: string }
+        url: { type: string, description: Absent when a couple reads an expired link. }
+        state: { $ref: '#/components/schemas/DeliveryLinkState' }
+        publishedAt: { type: string, format: date-time }
+        expiresAt:
+          type: string
+          format: date
+          description: The link is valid through the end of this day in the studio's time zone.
+        daysRemaining:
+          type: integer
+          description: Present for an open link with `expiresAt`. It is 0 on the last day.
+
+    DeliveryLinkInput:
+      type: object
+      required: [kind, label, url]
+      properties:
+        kind: { $ref: '#/components/schemas/DeliveryLinkKind' }
+        label: { type: string, minLength: 1, maxLength: 80 }
+        url:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 2000,
+            description: As pasted; see `SongInput.link`.,
+          }
+        expiresAt: { type: string, format: date, description: Omitted for no expiry. }
+        state: { type: string, enum: [hidden, open], default: hidden }
+
+    DeliveryLinkUpdateInput:
+      type: object
+      required: [kind, label, url]
+      properties:
+        kind: { $ref: '#/components/schemas/DeliveryLinkKind' }
+        label: { type: string, minLength: 1, maxLength: 80 }
+        url:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 2000,
+            description: As pasted; see `SongInput.link`.,
+          }
+        expiresAt: { type: string, format: date, description: Omitted for no expiry. }
+
+    DeliveryLinkExtensionInput:
+      type: object
+      required: [expiresAt]
+      properties:
+        expiresAt: { type: string, format: date }
+
+    DeliveryLinkList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/DeliveryLink' } }
+        nextCursor: { type: string, nullable: true, description: Null; the list has one page. }
+
+    GuideNote:
+      type: object
+      required: [id, title, bodyMarkdown, order]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        bodyMarkdown: { type: string }
+        order: { type: integer }
+
+    GuideNoteInput:
+      type: object
+      required: [title, bodyMarkdown]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 80 }
+        bodyMarkdown: { type: string, minLength: 1, maxLength: 10000 }
+
+    GuideNoteOrderInput:
+      type: object
+      required: [noteIds]
+      properties:
+        noteIds: { type: array, items: { type: string, format: uuid } }
+
+    GuideNoteList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GuideNote' } }
+        nextCursor: { type: string, nullable: true, description: Null; the list has one page. }
+
     NotificationType:
       type: string
-      enum: [photos_ready, selection_reopened, selection_submitted]
+      enum:
+        - album_design_reviewed
+        - album_design_submitted
+        - links_open
+        - photos_ready
+        - selection_reopened
+        - selection_submitted
+        - stage_changed
 
     Notification:
       type: object

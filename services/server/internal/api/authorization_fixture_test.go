@@ -10,7 +10,7 @@ import (
 )
 
 // sharedParameters are the path parameters that do not identify one couple's record.
-var sharedParameters = []string{"{rendition}"}
+var sharedParameters = []string{"{rendition}", "{optionId}", "{noteId}"}
 
 // ownedRecords holds one record of one couple for every path parameter of the API.
 type ownedRecords struct {
@@ -27,6 +27,10 @@ func createOwnedRecords(t *testing.T, server *apitest.Server) ownedRecords {
 		"{batchId}":   server.OpenBatch(owner).ID.String(),
 		"{photoId}":   photo.ID.String(),
 		"{rendition}": "thumbnail",
+		"{songId}":    createSong(owner, nil).ID.String(),
+		"{linkId}":    createLink(server, owner, nil).ID.String(),
+		"{optionId}":  createAlbumOption(server, "model", "Linen").ID.String(),
+		"{noteId}":    createGuideNote(server, "Timing").ID.String(),
 	}}
 }
 

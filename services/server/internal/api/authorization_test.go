@@ -48,9 +48,10 @@ func TestEveryRouteEnforcesItsDeclaredRoles(t *testing.T) {
 		if slices.Contains(operation.Roles, "couple") && hasOwnedParameter(pattern) {
 			assert.Equal(t, http.StatusNotFound, getStatus(otherCouple.Client), "%s, as another couple", route)
 			// This shows that the 404 above is caused by the caller and not by the fixture.
-			if method != http.MethodDelete {
-				assert.NotEqual(t, http.StatusNotFound, getStatus(fixture.owner.Client), "%s, as the owner", route)
-			}
+			// The owner's request can change or delete records, so it uses records of its own.
+			disposable := createOwnedRecords(t, server)
+			response := disposable.owner.SendJSON(method, disposable.fillPattern(t, pattern), getExampleBody(operation))
+			assert.NotEqual(t, http.StatusNotFound, response.Status, "%s, as the owner", route)
 		}
 		return nil
 	})

@@ -1,6 +1,13 @@
 package api
 
-import "duvak/server/internal/store"
+import (
+	"time"
+
+	"github.com/oapi-codegen/runtime/types"
+
+	"duvak/server/internal/clock"
+	"duvak/server/internal/store"
+)
 
 const defaultPageSize = 100
 
@@ -38,4 +45,13 @@ func omitZero[T comparable](value T) *T {
 		return nil
 	}
 	return &value
+}
+
+// toStudioDate returns the calendar date of instant in the studio's time zone.
+func (s *Server) toStudioDate(instant time.Time) types.Date {
+	return toDate(clock.ToDate(instant, s.Studio.TimeZone))
+}
+
+func toDate(date time.Time) types.Date {
+	return types.Date{Time: date}
 }

@@ -30,3 +30,10 @@ func (s *Server) DeleteSession(ctx context.Context, _ openapi.DeleteSessionReque
 	}
 	return openapi.DeleteSession204Response{}, nil
 }
+
+func (s *Server) ChangePassword(ctx context.Context, request openapi.ChangePasswordRequestObject) (openapi.ChangePasswordResponseObject, error) {
+	if err := s.Auth.ChangePassword(ctx, getIdentity(ctx), request.Body.CurrentPassword, request.Body.NewPassword); err != nil {
+		return nil, err
+	}
+	return openapi.ChangePassword204Response{}, nil
+}

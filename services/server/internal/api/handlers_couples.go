@@ -3,8 +3,6 @@ package api
 import (
 	"context"
 
-	"github.com/oapi-codegen/runtime/types"
-
 	"duvak/server/internal/api/openapi"
 	"duvak/server/internal/couples"
 	"duvak/server/internal/store"
@@ -12,12 +10,13 @@ import (
 
 func (s *Server) ListCouples(ctx context.Context, request openapi.ListCouplesRequestObject) (openapi.ListCouplesResponseObject, error) {
 	params := request.Params
-	page, err := s.Couples.ListCouples(ctx, getOrDefault(params.Search, ""), toPageRequest(params.Cursor, params.Limit))
+	page, err := s.Couples.ListCouples(ctx, getOrDefault(params.Search, ""), params.HasPendingActions,
+		toPageRequest(params.Cursor, params.Limit))
 	if err != nil {
 		return nil, err
 	}
 	return openapi.ListCouples200JSONResponse{
-		Items:      convertAll(page.Items, toCouple),
+		Items:      convertAll(page.Items, s.toCouple),
 		NextCursor: page.NextCursor,
 	}, nil
 }
@@ -32,7 +31,7 @@ func (s *Server) CreateCouple(ctx context.Context, request openapi.CreateCoupleR
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CreateCouple201JSONResponse(toCoupleWithCredentials(credentials)), nil
+	return openapi.CreateCouple201JSONResponse(s.toCoupleWithCredentials(credentials)), nil
 }
 
 func (s *Server) GetCouple(ctx context.Context, request openapi.GetCoupleRequestObject) (openapi.GetCoupleResponseObject, error) {
@@ -43,7 +42,37 @@ func (s *Server) GetCouple(ctx context.Context, request openapi.GetCoupleRequest
 	if !getIdentity(ctx).IsStaff() {
 		couple.OpenBatch = nil
 	}
-	return openapi.GetCouple200JSONResponse(toCouple(couple)), nil
+	return openapi.GetCouple200JSONResponse(s.toCouple(couple)), nil
+}
+
+func (s *Server) UpdateCouple(ctx context.Context, request openapi.UpdateCoupleRequestObject) (openapi.UpdateCoupleResponseObject, error) {
+	couple, err := s.Couples.UpdateCouple(ctx, request.CoupleID, couples.Input{
+		PartnerNames:   request.Body.PartnerNames,
+		Phone:          request.Body.Phone,
+		WeddingDate:    request.Body.WeddingDate.Time,
+		FavouriteLimit: request.Body.FavouriteLimit,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateCouple200JSONResponse(s.toCouple(couple)), nil
+}
+
+func (s *Server) SetStage(ctx context.Context, request openapi.SetStageRequestObject) (openapi.SetStageResponseObject, error) {
+	couple, err := s.Couples.SetStage(ctx, request.CoupleID, store.Stage(request.Body.Stage),
+		getOrDefault(request.Body.IsRollbackConfirmed, false))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.SetStage200JSONResponse(s.toCouple(couple)), nil
+}
+
+func (s *Server) SetCover(ctx context.Context, request openapi.SetCoverRequestObject) (openapi.SetCoverResponseObject, error) {
+	couple, err := s.Couples.SetCover(ctx, request.CoupleID, request.Body.PhotoID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.SetCover200JSONResponse(s.toCouple(couple)), nil
 }
 
 func (s *Server) ResetCredentials(ctx context.Context, request openapi.ResetCredentialsRequestObject) (openapi.ResetCredentialsResponseObject, error) {
@@ -51,10 +80,10 @@ func (s *Server) ResetCredentials(ctx context.Context, request openapi.ResetCred
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ResetCredentials201JSONResponse(toCoupleWithCredentials(credentials)), nil
+	return openapi.ResetCredentials201JSONResponse(s.toCoupleWithCredentials(credentials)), nil
 }
 
-func toCouple(couple store.Couple) openapi.Couple {
+func (s *Server) toCouple(couple store.Couple) openapi.Couple {
 	deliveryStatus := openapi.DeliveryStatusFailed
 	if couple.AreCredentialsSent {
 		deliveryStatus = openapi.DeliveryStatusSent
@@ -63,8 +92,11 @@ func toCouple(couple store.Couple) openapi.Couple {
 		ID:                        couple.ID,
 		PartnerNames:              couple.PartnerNames,
 		PhoneE164:                 couple.PhoneE164,
-		WeddingDate:               types.Date{Time: couple.WeddingDate},
+		WeddingDate:               toDate(couple.WeddingDate),
 		Stage:                     openapi.Stage(couple.Stage),
+		Timeline:                  s.toTimeline(couple),
+		PendingActions:            convertAll(couple.PendingActions, toPendingAction),
+		AlbumDesignStatus:         (*openapi.AlbumDesignStatus)(couple.AlbumDesignStatus),
 		FavouriteLimit:            couple.FavouriteLimit,
 		SelectionStatus:           openapi.SelectionStatus(couple.SelectionStatus),
 		FavouriteCount:            couple.FavouriteCount,
@@ -78,8 +110,8 @@ func toCouple(couple store.Couple) openapi.Couple {
 	}
 }
 
-func toCoupleWithCredentials(credentials couples.Credentials) openapi.CoupleWithCredentials {
-	couple := toCouple(credentials.Couple)
+func (s *Server) toCoupleWithCredentials(credentials couples.Credentials) openapi.CoupleWithCredentials {
+	couple := s.toCouple(credentials.Couple)
 	return openapi.CoupleWithCredentials{
 		Couple: couple,
 		Credentials: openapi.Credentials{
@@ -89,4 +121,20 @@ func toCoupleWithCredentials(credentials couples.Credentials) openapi.CoupleWith
 			MessageText:    credentials.MessageText,
 		},
 	}
+}
+
+func (s *Server) toTimeline(couple store.Couple) []openapi.TimelineEntry {
+	var timeline []openapi.TimelineEntry
+	for _, stage := range store.Stages {
+		if reachedAt, isReached := couple.ReachedAtByStage[stage]; isReached {
+			timeline = append(timeline, openapi.TimelineEntry{
+				Stage: openapi.Stage(stage), ReachedOn: s.toStudioDate(reachedAt),
+			})
+		}
+	}
+	return timeline
+}
+
+func toPendingAction(action string) openapi.PendingAction {
+	return openapi.PendingAction(action)
 }

@@ -21,5 +21,6 @@ func (s *Server) GetStudio(context.Context, openapi.GetStudioRequestObject) (ope
 		Name:      s.Studio.Name,
 		PhoneE164: s.Studio.PhoneE164,
 		TimeZone:  s.Studio.TimeZone.String(),
+		Today:     s.toStudioDate(s.Clock.Now()),
 	}, nil
 }

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"os"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -18,7 +19,19 @@ func TestStudioDetailsArePublic(t *testing.T) {
 
 	actual := apitest.Decode[openapi.Studio](server.Anonymous.Get("/studio"), http.StatusOK)
 
-	assert.Equal(t, openapi.Studio{Name: "Test Studio", PhoneE164: "+902125550102", TimeZone: "Europe/Istanbul"}, actual)
+	assert.Equal(t, "Test Studio", actual.Name)
+	assert.Equal(t, "+902125550102", actual.PhoneE164)
+	assert.Equal(t, "Europe/Istanbul", actual.TimeZone)
+}
+
+func TestTodayIsTheDateInTheStudioTimeZone(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	server.Clock.Set(time.Date(2027, time.June, 11, 21, 30, 0, 0, time.UTC))
+
+	actual := apitest.Decode[openapi.Studio](server.Anonymous.Get("/studio"), http.StatusOK)
+
+	assert.Equal(t, "2027-06-12", actual.Today.String())
 }
 
 func TestHealthCheckPassesOnAWorkingServer(t *testing.T) {

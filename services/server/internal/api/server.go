@@ -10,13 +10,18 @@ import (
 	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 
+	"duvak/server/internal/albums"
 	"duvak/server/internal/api/openapi"
 	"duvak/server/internal/apperror"
 	"duvak/server/internal/auth"
+	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
 	"duvak/server/internal/couples"
+	"duvak/server/internal/deliverylinks"
+	"duvak/server/internal/guidenotes"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/photos"
+	"duvak/server/internal/songs"
 )
 
 const compressionLevel = 5
@@ -24,12 +29,17 @@ const compressionLevel = 5
 // Server implements the operations of the OpenAPI document.
 type Server struct {
 	Logger        *slog.Logger
+	Clock         clock.Clock
 	Studio        config.Studio
 	CheckHealth   func(context.Context) error
 	Auth          *auth.Service
 	Couples       *couples.Service
 	Notifications *notifications.Service
 	Photos        *photos.Service
+	Albums        *albums.Service
+	Songs         *songs.Service
+	DeliveryLinks *deliverylinks.Service
+	GuideNotes    *guidenotes.Service
 }
 
 // NewRouter returns the handler of every route.

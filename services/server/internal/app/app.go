@@ -11,15 +11,19 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 
+	"duvak/server/internal/albums"
 	"duvak/server/internal/api"
 	"duvak/server/internal/auth"
 	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
 	"duvak/server/internal/couples"
+	"duvak/server/internal/deliverylinks"
+	"duvak/server/internal/guidenotes"
 	"duvak/server/internal/media"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/photos"
 	"duvak/server/internal/sms"
+	"duvak/server/internal/songs"
 	"duvak/server/internal/store"
 )
 
@@ -74,6 +78,7 @@ func newServices(settings config.Config, deps Dependencies, library *media.Libra
 
 	return &api.Server{
 		Logger: deps.Logger,
+		Clock:  deps.Clock,
 		Studio: settings.Studio,
 		CheckHealth: func(ctx context.Context) error {
 			return errors.Join(deps.Store.Pool.Ping(ctx), library.CheckWritable())
@@ -87,6 +92,16 @@ func newServices(settings config.Config, deps Dependencies, library *media.Libra
 			Studio:        settings.Studio,
 			Auth:          authService,
 			MessageSender: deps.MessageSender,
+			Notifications: notificationService,
+		},
+		Albums:     &albums.Service{Store: deps.Store, Clock: deps.Clock, Notifications: notificationService},
+		Songs:      &songs.Service{Store: deps.Store},
+		GuideNotes: &guidenotes.Service{Store: deps.Store},
+		DeliveryLinks: &deliverylinks.Service{
+			Store:         deps.Store,
+			Clock:         deps.Clock,
+			TimeZone:      settings.Studio.TimeZone,
+			Notifications: notificationService,
 		},
 		Photos: &photos.Service{
 			Store:         deps.Store,

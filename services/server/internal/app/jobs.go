@@ -11,6 +11,7 @@ import (
 	"duvak/server/internal/api"
 	"duvak/server/internal/auth"
 	"duvak/server/internal/config"
+	"duvak/server/internal/deliverylinks"
 )
 
 const maxJobWorkerCount = 10
@@ -21,11 +22,13 @@ var scheduledJobs = []struct {
 	args     river.JobArgs
 }{
 	{"15 4 * * *", auth.CleanupArgs{}},
+	{"0 0 * * *", deliverylinks.ExpiryArgs{}},
 }
 
 func newJobRunner(studio config.Studio, deps Dependencies, services *api.Server) (*river.Client[pgx.Tx], error) {
 	workers := river.NewWorkers()
 	river.AddWorker(workers, river.WorkFunc(services.Auth.RunCleanupJob))
+	river.AddWorker(workers, river.WorkFunc(services.DeliveryLinks.RunExpiryJob))
 
 	periodicJobs := make([]*river.PeriodicJob, len(scheduledJobs))
 	for index, job := range scheduledJobs {

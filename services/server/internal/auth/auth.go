@@ -21,6 +21,7 @@ type Service struct {
 type Identity struct {
 	SessionID uuid.UUID
 	AccountID uuid.UUID
+	PhoneE164 string
 	Role      store.Role
 	// Scope holds the caller's couple id, if the caller is a couple.
 	Scope store.Scope

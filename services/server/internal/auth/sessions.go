@@ -51,6 +51,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 	return Identity{
 		SessionID: sessionID,
 		AccountID: account.ID,
+		PhoneE164: account.PhoneE164,
 		Role:      account.Role,
 		Scope:     store.Scope{CoupleID: account.CoupleID},
 	}, nil

@@ -27,14 +27,24 @@ func (s *Service) SignIn(ctx context.Context, phoneInput, password string) (Sess
 	if err != nil {
 		return Session{}, errInvalidCredentials
 	}
+	var session Session
+	err = s.runWithPassword(ctx, phoneE164, password, func(tx *store.Tx, account store.Account) (err error) {
+		session, err = s.completeSignIn(ctx, tx, account)
+		return err
+	})
+	return session, err
+}
+
+// runWithPassword counts one attempt toward the lockout of phoneE164. If the password is correct and
+// the number is not locked, it clears the failures and calls run in the same transaction.
+func (s *Service) runWithPassword(ctx context.Context, phoneE164, password string, run func(*store.Tx, store.Account) error) error {
 	// bcrypt runs before the transaction so that it holds no connection. The row lock below then
 	// serializes the outcomes, so concurrent requests get no additional guesses.
 	account, isVerified, err := s.verifyPassword(ctx, phoneE164, password)
 	if err != nil {
-		return Session{}, err
+		return err
 	}
 
-	var session Session
 	// A refusal is not returned from the transaction, because the recorded failure must commit.
 	var refusal error
 	err = s.Store.RunInTransaction(ctx, func(tx *store.Tx) error {
@@ -48,8 +58,10 @@ func (s *Service) SignIn(ctx context.Context, phoneInput, password string) (Sess
 			return nil
 		}
 		if isVerified {
-			session, err = s.completeSignIn(ctx, tx, account)
-			return err
+			if err := tx.DeleteSignInFailures(ctx, phoneE164); err != nil {
+				return err
+			}
+			return run(tx, account)
 		}
 
 		failures = addFailure(failures, now)
@@ -60,9 +72,9 @@ func (s *Service) SignIn(ctx context.Context, phoneInput, password string) (Sess
 		return tx.UpdateSignInFailures(ctx, failures)
 	})
 	if err != nil {
-		return Session{}, err
+		return err
 	}
-	return session, refusal
+	return refusal
 }
 
 func (s *Service) verifyPassword(ctx context.Context, phoneE164, password string) (store.Account, bool, error) {
@@ -84,9 +96,6 @@ func (s *Service) completeSignIn(ctx context.Context, tx *store.Tx, account stor
 		return Session{}, errInvalidCredentials
 	}
 	if err != nil {
-		return Session{}, err
-	}
-	if err := tx.DeleteSignInFailures(ctx, account.PhoneE164); err != nil {
 		return Session{}, err
 	}
 	return s.createSession(ctx, tx, account)

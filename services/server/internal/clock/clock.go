@@ -15,3 +15,10 @@ type System struct{}
 func (System) Now() time.Time {
 	return time.Now()
 }
+
+// ToDate returns the calendar date of instant in timeZone. A calendar date is represented by its
+// midnight in UTC, as pgx and the API decode it.
+func ToDate(instant time.Time, timeZone *time.Location) time.Time {
+	year, month, day := instant.In(timeZone).Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
+}

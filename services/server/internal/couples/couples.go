@@ -12,6 +12,7 @@ import (
 	"duvak/server/internal/auth"
 	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
+	"duvak/server/internal/notifications"
 	"duvak/server/internal/phone"
 	"duvak/server/internal/sms"
 	"duvak/server/internal/store"
@@ -25,6 +26,7 @@ type Service struct {
 	Studio        config.Studio
 	Auth          *auth.Service
 	MessageSender sms.MessageSender
+	Notifications *notifications.Service
 }
 
 // Input holds the fields of a couple that staff enter.
@@ -84,6 +86,9 @@ func (s *Service) GetCouple(ctx context.Context, coupleID uuid.UUID) (store.Coup
 }
 
 // ListCouples returns the couples that match search, which holds names or a phone number.
-func (s *Service) ListCouples(ctx context.Context, search string, request store.PageRequest) (store.Page[store.Couple], error) {
-	return s.Store.ListCouples(ctx, parseSearch(search), request)
+// A nil hasPendingActions matches every couple.
+func (s *Service) ListCouples(ctx context.Context, search string, hasPendingActions *bool, request store.PageRequest) (store.Page[store.Couple], error) {
+	filter := parseSearch(search)
+	filter.HasPendingActions = hasPendingActions
+	return s.Store.ListCouples(ctx, filter, request)
 }

@@ -69,17 +69,10 @@ func (s *Service) ReopenSelection(ctx context.Context, coupleID uuid.UUID) (stor
 
 // changeSelection runs change under the couple's lock and returns the selection that it produced.
 func (s *Service) changeSelection(ctx context.Context, coupleID uuid.UUID, change func(*store.Tx, store.Couple) error) (store.Selection, error) {
-	var selection store.Selection
-	err := s.Store.RunInTransaction(ctx, func(tx *store.Tx) error {
-		couple, err := tx.LockCouple(ctx, coupleID)
-		if err != nil {
-			return err
-		}
+	return store.ChangeCouple(ctx, s.Store, coupleID, func(tx *store.Tx, couple store.Couple) (store.Selection, error) {
 		if err := change(tx, couple); err != nil {
-			return err
+			return store.Selection{}, err
 		}
-		selection, err = tx.GetSelection(ctx, coupleID)
-		return err
+		return tx.GetSelection(ctx, coupleID)
 	})
-	return selection, err
 }

@@ -96,3 +96,20 @@ func (q Queries) DisableAccount(ctx context.Context, accountID uuid.UUID) error 
 	err := execOnRow(ctx, q.db, `UPDATE accounts SET is_disabled = true WHERE id = $1`, accountID)
 	return wrapError(err, "disable account: account_id=%s", accountID)
 }
+
+// UpdateCouplePhone changes the username of a couple's account, or returns phone_in_use.
+func (q Queries) UpdateCouplePhone(ctx context.Context, coupleID uuid.UUID, phoneE164 string) error {
+	err := execOnRow(ctx, q.db, `UPDATE accounts SET phone_e164 = $2 WHERE couple_id = $1`, coupleID, phoneE164)
+	if ViolatesConstraint(err, "accounts_phone_unique") {
+		return errPhoneInUse
+	}
+	return wrapError(err, "update phone: couple_id=%s", coupleID)
+}
+
+// ReplaceAccountPassword stores the hash of a chosen password. It returns apperror.ErrNotFound if
+// the account no longer has account.PasswordHash.
+func (q Queries) ReplaceAccountPassword(ctx context.Context, account Account, passwordHash string) error {
+	err := execOnRow(ctx, q.db, `UPDATE accounts SET password_hash = $3 WHERE id = $1 AND password_hash = $2`,
+		account.ID, account.PasswordHash, passwordHash)
+	return wrapError(err, "replace password: account_id=%s", account.ID)
+}

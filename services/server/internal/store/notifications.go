@@ -12,9 +12,13 @@ type NotificationType string
 
 // The types of notification.
 const (
-	NotificationPhotosReady        NotificationType = "photos_ready"
-	NotificationSelectionReopened  NotificationType = "selection_reopened"
-	NotificationSelectionSubmitted NotificationType = "selection_submitted"
+	NotificationAlbumDesignReviewed  NotificationType = "album_design_reviewed"
+	NotificationAlbumDesignSubmitted NotificationType = "album_design_submitted"
+	NotificationLinksOpen            NotificationType = "links_open"
+	NotificationPhotosReady          NotificationType = "photos_ready"
+	NotificationSelectionReopened    NotificationType = "selection_reopened"
+	NotificationSelectionSubmitted   NotificationType = "selection_submitted"
+	NotificationStageChanged         NotificationType = "stage_changed"
 )
 
 // Notification tells one account about an event of one couple.

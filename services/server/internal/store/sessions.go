@@ -41,3 +41,9 @@ func (q Queries) DeleteExpiredSessions(ctx context.Context, now time.Time) error
 	_, err := q.db.Exec(ctx, `DELETE FROM sessions WHERE expires_at <= $1`, now)
 	return wrapError(err, "delete expired sessions")
 }
+
+// DeleteOtherSessions revokes every session of an account except keptSessionID.
+func (q Queries) DeleteOtherSessions(ctx context.Context, accountID, keptSessionID uuid.UUID) error {
+	_, err := q.db.Exec(ctx, `DELETE FROM sessions WHERE account_id = $1 AND id <> $2`, accountID, keptSessionID)
+	return wrapError(err, "delete other sessions: account_id=%s", accountID)
+}

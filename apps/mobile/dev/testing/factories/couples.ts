@@ -9,6 +9,8 @@ export function createCouple(overrides?: Partial<Couple>): Couple {
     phoneE164: '+905321234567',
     weddingDate: '2027-06-12',
     stage: 'agreement',
+    timeline: [{ stage: 'agreement', reachedOn: '2027-01-04' }],
+    pendingActions: [],
     favouriteLimit: 80,
     favouriteCount: 0,
     photoCount: 0,
