@@ -1,0 +1,6 @@
+<resources>
+  <color name="splashscreen_background">#14243D</color>
+  <color name="iconBackground">#ffffff</color>
+  <color name="colorPrimary">#1F3A5F</color>
+  <color name="notification_icon_color">#1F3A5F</color>
+</resources>
