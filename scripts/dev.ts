@@ -13,8 +13,8 @@ import {
   SERVER_DIRECTORY,
 } from './support/process';
 
-const LOGIN_LINE = /^\[server\] (Test logins.*| {2}\+\d+ .*)$/;
-const READY_LINE = /^\[(server|metro)\] (API listening on|Waiting on) /;
+const LOGIN_LINE = /^\[server\] (Test logins.*| {2}\d.*)$/;
+const READY_LINE = /^\[(server|metro)\] (API listening on|Logs for your project) /;
 
 runMain(async () => {
   if (await isPortInUse(API_HOST, API_PORT)) {
