@@ -79,7 +79,9 @@ func run(ctx context.Context, opts options) (err error) {
 	}
 
 	if data.isNew {
-		seedOptions := seed.Options{IsEmpty: opts.isEmpty, PhotosDir: getPhotosDir()}
+		seedOptions := seed.Options{
+			IsEmpty: opts.isEmpty, PhotosDir: getPhotosDir(), Language: os.Getenv("DEV_SEED_LANGUAGE"),
+		}
 		if err := seed.Run(ctx, settings, deps, seedOptions); err != nil {
 			data.isDisposable = true // Keeping it would skip the seed on the next start.
 			return fmt.Errorf("seed demo data: %w", err)

@@ -17,26 +17,54 @@ type demoCouple struct {
 	weddingDayOffset int
 	favouriteLimit   int
 	// gallery is nil for a couple without photos.
-	gallery *demoGallery
+	gallery   *demoGallery
+	stage     store.Stage
+	songCount int
+	// design is nil for a couple without an album design.
+	design *demoDesign
+	links  []demoLink
 }
 
 var demoCouples = []demoCouple{
 	{
 		partnerNames: []string{"Elif", "Mert"}, phone: "0555 000 00 01", weddingDayOffset: -24, favouriteLimit: 20,
+		stage: store.StageSelection, songCount: 3, links: []demoLink{previewLink, clipLink, photosLink},
+		design:  &demoDesign{"Linen", "Forest", store.AlbumDesignDraft},
 		gallery: &demoGallery{maxPhotoCount: photos.MaxPhotosPerCouple, favouriteInterval: 3, maxFavouriteCount: 12},
 	},
 	{
 		partnerNames: []string{"Işıl", "Can"}, phone: "0555 000 00 02", weddingDayOffset: -58, favouriteLimit: 12,
+		stage: store.StageAlbumProduction, songCount: 2,
+		design: &demoDesign{"Velvet", "Burgundy", store.AlbumDesignSubmitted},
 		gallery: &demoGallery{
 			startFraction: 0.35, maxPhotoCount: 16, favouriteInterval: 2, maxFavouriteCount: 12, isSubmitted: true,
 		},
 	},
 	{
 		partnerNames: []string{"Zeynep", "Emre"}, phone: "0555 000 00 03", weddingDayOffset: -10, favouriteLimit: 80,
+		stage: store.StageEditing, songCount: 2,
 		gallery: &demoGallery{startFraction: 0.65, maxPhotoCount: 6},
 	},
-	{partnerNames: []string{"Defne", "Kerem"}, phone: "0555 000 00 04", weddingDayOffset: 152, favouriteLimit: 80},
-	{partnerNames: []string{"Selin", "Arda"}, phone: "0555 000 00 05", weddingDayOffset: 236, favouriteLimit: 80},
+	{
+		partnerNames: []string{"Defne", "Kerem"}, phone: "0555 000 00 04", weddingDayOffset: 152, favouriteLimit: 80,
+		stage: store.StageShootScheduled, songCount: 1,
+	},
+	{
+		partnerNames: []string{"Selin", "Arda"}, phone: "0555 000 00 05", weddingDayOffset: 236, favouriteLimit: 80,
+		stage: store.StageAgreement,
+	},
+	{
+		partnerNames: []string{"Ece", "Burak"}, phone: "0555 000 00 06", weddingDayOffset: -2, favouriteLimit: 80,
+		stage: store.StageShot,
+	},
+	{
+		partnerNames: []string{"Nazlı", "Ozan"}, phone: "0555 000 00 07", weddingDayOffset: -96, favouriteLimit: 80,
+		stage: store.StageDelivered, songCount: 3, links: []demoLink{photosLink, filmLink},
+		design: &demoDesign{"Leather", "Tan", store.AlbumDesignAccepted},
+		gallery: &demoGallery{
+			startFraction: 0.8, maxPhotoCount: 4, favouriteInterval: 1, maxFavouriteCount: 3, isSubmitted: true,
+		},
+	},
 }
 
 func (s *seeder) seedCouple(ctx context.Context, demo demoCouple) error {
@@ -59,6 +87,10 @@ func (s *seeder) seedCouple(ctx context.Context, demo demoCouple) error {
 		}
 		return s.services.Auth.ResetPassword(ctx, tx, account, s.password)
 	})
+	if err != nil {
+		return err
+	}
+	err = s.seedJourney(ctx, credentials.Couple.ID, weddingDate, demo)
 	if err != nil || demo.gallery == nil {
 		return err
 	}

@@ -2,10 +2,13 @@
 package seed
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
 	"time"
+
+	"github.com/google/uuid"
 
 	"duvak/server/dev/fakes"
 	"duvak/server/internal/api"
@@ -27,6 +30,8 @@ type Options struct {
 	IsEmpty bool
 	// PhotosDir, if set, holds the photos that replace the drawn scenes.
 	PhotosDir string
+	// Language is that of the demo content: "tr", or "en" if empty.
+	Language string
 }
 
 type seeder struct {
@@ -37,6 +42,9 @@ type seeder struct {
 	clock        *fakes.Clock
 	now          time.Time
 	photoSources []photoSource
+	language     string
+	// optionIDByName is keyed by the English name of an album option.
+	optionIDByName map[string]uuid.UUID
 }
 
 // Run seeds the database of deps. It wires its own server, with a clock that it can move.
@@ -59,7 +67,16 @@ func Run(ctx context.Context, settings config.Config, deps app.Dependencies, opt
 		return nil
 	}
 
-	s := &seeder{services: server.Services, store: deps.Store, password: password, clock: clock, now: now}
+	s := &seeder{
+		services: server.Services, store: deps.Store, password: password, clock: clock, now: now,
+		language: cmp.Or(options.Language, "en"),
+	}
+	if err := s.seedGuideNotes(ctx); err != nil {
+		return err
+	}
+	if err := s.seedAlbumOptions(ctx); err != nil {
+		return err
+	}
 	if s.photoSources, err = loadPhotoSources(options.PhotosDir); err != nil {
 		return err
 	}
@@ -78,6 +95,6 @@ func PrintLogins(options Options) {
 		return
 	}
 	for _, demo := range demoCouples {
-		fmt.Printf("  %s  %s\n", demo.phone, strings.Join(demo.partnerNames, " & "))
+		fmt.Printf("  %s  %-14s %s\n", demo.phone, strings.Join(demo.partnerNames, " & "), demo.stage)
 	}
 }

@@ -71,3 +71,43 @@ func TestPhotosDirWithoutImagesIsAnError(t *testing.T) {
 
 	assert.ErrorContains(t, err, "DEV_PHOTOS_DIR")
 }
+
+// runQuickSeed seeds with one small photo.
+func runQuickSeed(t *testing.T, server *apitest.Server, language string) (map[string]openapi.Couple, error) {
+	t.Helper()
+	photosDir, file := t.TempDir(), server.NewJPEGs(1)[0]
+	require.NoError(t, os.WriteFile(filepath.Join(photosDir, file.Name), file.Content, 0o600))
+	return runSeed(t, server, seed.Options{PhotosDir: photosDir, Language: language})
+}
+
+func TestSeedHasACoupleAtEachStageWithAHistoryInThePast(t *testing.T) {
+	t.Parallel()
+	couples, err := runQuickSeed(t, apitest.StartServer(t), "")
+
+	require.NoError(t, err)
+	var stageCounts []int
+	for _, couple := range couples {
+		stageCounts = append(stageCounts, len(couple.Timeline))
+		assert.True(t, couple.Timeline[len(couple.Timeline)-1].ReachedOn.Before(apitest.StartTime), couple.Stage)
+	}
+	assert.ElementsMatch(t, []int{1, 2, 3, 4, 5, 6, 7}, stageCounts)
+}
+
+func TestSeedContentCanBeTurkish(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	_, err := runQuickSeed(t, server, "tr")
+
+	require.NoError(t, err)
+	notes := apitest.Decode[openapi.GuideNoteList](server.Staff.Get("/guide-notes"), http.StatusOK).Items
+	require.Len(t, notes, 6)
+	assert.Equal(t, "Düğünden bir hafta önce", notes[0].Title)
+	assert.Equal(t, "Keten", apitest.Decode[openapi.AlbumOptionList](server.Staff.Get("/album-options"), http.StatusOK).Items[0].Name)
+}
+
+func TestUnknownSeedLanguageIsAnError(t *testing.T) {
+	t.Parallel()
+	_, err := runQuickSeed(t, apitest.StartServer(t), "de")
+
+	assert.ErrorContains(t, err, "DEV_SEED_LANGUAGE=de")
+}
