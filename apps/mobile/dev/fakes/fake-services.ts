@@ -1,6 +1,7 @@
 // In-memory device services. Tests read and set their public fields.
 import type {
   Clipboard,
+  Connectivity,
   ExternalLinks,
   FileTransfer,
   FileUpload,
@@ -105,5 +106,21 @@ export class FakeFileTransfer implements FileTransfer {
       upload.signal.addEventListener('abort', () => fail(new Error('upload aborted')));
       this.uploads.push({ ...upload, respond, fail });
     });
+  }
+}
+
+export class FakeConnectivity implements Connectivity {
+  private hasNetwork = true;
+  private readonly listeners = new Set<(hasNetwork: boolean) => void>();
+
+  subscribe(listener: (hasNetwork: boolean) => void) {
+    this.listeners.add(listener);
+    listener(this.hasNetwork);
+    return () => void this.listeners.delete(listener);
+  }
+
+  setHasNetwork(hasNetwork: boolean) {
+    this.hasNetwork = hasNetwork;
+    this.listeners.forEach((listener) => listener(hasNetwork));
   }
 }

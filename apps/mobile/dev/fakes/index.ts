@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../src/services/device-services';
 import {
   FakeClipboard,
+  FakeConnectivity,
   FakeExternalLinks,
   FakeFileTransfer,
   FakeHaptics,
@@ -14,6 +15,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices() {
   return {
     clipboard: new FakeClipboard(),
+    connectivity: new FakeConnectivity(),
     DatePicker: FakeDatePicker,
     externalLinks: new FakeExternalLinks(),
     fileTransfer: new FakeFileTransfer(),

@@ -28,8 +28,8 @@ export const test = base.extend<SuiteOptions & Fixtures>({
   language: ['en', { option: true }],
   hasDemoData: [false, { option: true }],
 
-  serverUrl: async ({ hasDemoData }, use) => {
-    const { url, stopServer } = await startServer({ hasDemoData });
+  serverUrl: async ({ hasDemoData, language }, use) => {
+    const { url, stopServer } = await startServer({ hasDemoData, language });
     await use(url);
     await stopServer();
   },

@@ -5,10 +5,17 @@ import { createInterface } from 'node:readline';
 import { PREVIEW_DIRECTORY, SERVER_BINARY } from './build';
 
 /** Starts the development server on a free port, with a database that it deletes on exit. */
-export async function startServer({ hasDemoData }: { hasDemoData: boolean }) {
+export async function startServer({
+  hasDemoData,
+  language,
+}: {
+  hasDemoData: boolean;
+  language: string;
+}) {
   const args = ['-listen=127.0.0.1:0', '-temporary', `-preview-dir=${PREVIEW_DIRECTORY}`];
   const child = spawn(SERVER_BINARY, [...args, `-empty=${!hasDemoData}`], {
     stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, DEV_SEED_LANGUAGE: language },
   });
   const exit = once(child, 'exit');
 

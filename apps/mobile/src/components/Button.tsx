@@ -1,7 +1,9 @@
 import { colors, radii, sizes, spacing, tints } from '@duvak/theme';
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsOffline } from '../hooks/use-connection';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,6 +25,8 @@ interface ButtonProps {
   /** Say why next to the button. */
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Disables the button while offline, and says so under the label. */
+  needsConnection?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,10 +36,14 @@ export function Button({
   variant = 'primary',
   icon: Icon,
   isCompact,
-  isDisabled,
+  isDisabled: isDisabledByCaller,
   isLoading,
+  needsConnection,
   style,
 }: ButtonProps) {
+  const { t } = useTranslation();
+  const isWaitingForConnection = useIsOffline() && needsConnection;
+  const isDisabled = isDisabledByCaller || isWaitingForConnection;
   const variantColors = VARIANT_COLORS[variant];
   const isFilled = variantColors.background !== 'transparent';
   const backgroundColor = isDisabled && isFilled ? colors.track : variantColors.background;
@@ -44,6 +52,7 @@ export function Button({
   return (
     <Touchable
       aria-busy={isLoading}
+      accessibilityHint={isWaitingForConnection ? t('connection.needsConnection') : undefined}
       aria-label={label}
       disabled={isDisabled || isLoading}
       onPress={onPress}
@@ -57,9 +66,16 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {Icon && !isLoading && <Icon color={color} size={18} />}
-      <Text isCentered style={[styles.label, { color }]} variant="bodyStrong">
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text isCentered style={{ color }} variant="bodyStrong">
+          {label}
+        </Text>
+        {isWaitingForConnection && (
+          <Text isCentered style={{ color }} variant="tabLabel">
+            {t('connection.needsConnection')}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -72,7 +88,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget },

@@ -11,6 +11,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
   onConfirm: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
+  needsConnection?: boolean;
   /** Shown above the buttons. */
   children?: ReactNode;
 }
@@ -21,6 +22,7 @@ export function ConfirmSheet({
   onConfirm,
   isDestructive,
   isLoading,
+  needsConnection,
   children,
   ...sheetProps
 }: ConfirmSheetProps) {
@@ -31,6 +33,7 @@ export function ConfirmSheet({
       <Button
         isLoading={isLoading}
         label={confirmLabel}
+        needsConnection={needsConnection}
         // The button stays on screen during the closing animation.
         onPress={() => sheetProps.isOpen && onConfirm()}
         variant={isDestructive ? 'danger' : 'primary'}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefetchOnFocus } from '../hooks/use-refetch-on-focus';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Gradient } from './Gradient';
+import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
   /** A `TabHeader` or a `StackHeader`. Without one, the content starts under the status bar. */
@@ -24,7 +25,12 @@ export function Screen({ header, isDarkAtTop, children }: ScreenProps) {
       <FocusedStatusBar isOnDark={isDarkAtTop} />
       <Gradient stops={gradients.background} />
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
-        {header && <View style={{ paddingTop: insets.top }}>{header}</View>}
+        {header && (
+          <View style={{ paddingTop: insets.top }}>
+            {header}
+            <OfflineBanner />
+          </View>
+        )}
         {children}
       </KeyboardAvoidingView>
     </View>

@@ -1,16 +1,30 @@
+import enAlbum from './locales/en/album.json';
 import enAuth from './locales/en/auth.json';
 import enCommon from './locales/en/common.json';
+import enConnection from './locales/en/connection.json';
+import enContent from './locales/en/content.json';
 import enCouples from './locales/en/couples.json';
+import enDeliveries from './locales/en/deliveries.json';
 import enErrors from './locales/en/errors.json';
 import enGallery from './locales/en/gallery.json';
+import enGuide from './locales/en/guide.json';
+import enHome from './locales/en/home.json';
 import enSettings from './locales/en/settings.json';
+import enSongs from './locales/en/songs.json';
 import enUpload from './locales/en/upload.json';
+import trAlbum from './locales/tr/album.json';
 import trAuth from './locales/tr/auth.json';
 import trCommon from './locales/tr/common.json';
+import trConnection from './locales/tr/connection.json';
+import trContent from './locales/tr/content.json';
 import trCouples from './locales/tr/couples.json';
+import trDeliveries from './locales/tr/deliveries.json';
 import trErrors from './locales/tr/errors.json';
 import trGallery from './locales/tr/gallery.json';
+import trGuide from './locales/tr/guide.json';
+import trHome from './locales/tr/home.json';
 import trSettings from './locales/tr/settings.json';
+import trSongs from './locales/tr/songs.json';
 import trUpload from './locales/tr/upload.json';
 
 export const languages = ['tr', 'en'] as const;
@@ -20,23 +34,37 @@ export type Language = (typeof languages)[number];
 export const resources = {
   en: {
     translation: {
+      album: enAlbum,
       auth: enAuth,
       common: enCommon,
+      connection: enConnection,
+      content: enContent,
       couples: enCouples,
+      deliveries: enDeliveries,
       errors: enErrors,
       gallery: enGallery,
+      guide: enGuide,
+      home: enHome,
       settings: enSettings,
+      songs: enSongs,
       upload: enUpload,
     },
   },
   tr: {
     translation: {
+      album: trAlbum,
       auth: trAuth,
       common: trCommon,
+      connection: trConnection,
+      content: trContent,
       couples: trCouples,
+      deliveries: trDeliveries,
       errors: trErrors,
       gallery: trGallery,
+      guide: trGuide,
+      home: trHome,
       settings: trSettings,
+      songs: trSongs,
       upload: trUpload,
     },
   },

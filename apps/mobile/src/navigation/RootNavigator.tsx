@@ -9,6 +9,8 @@ import { CoupleTabs } from './CoupleTabs';
 import { accountScreens } from './groups/account-screens';
 import { photoScreens } from './groups/photo-screens';
 import { coupleManagementScreens } from './groups/couple-management-screens';
+import { journeyScreens } from './groups/journey-screens';
+import { contentScreens } from './groups/content-screens';
 import { Stack } from './stack';
 import { StaffTabs } from './StaffTabs';
 
@@ -30,11 +32,13 @@ export function RootNavigator({ role }: { role: Role | undefined }) {
           {role === 'couple' && (
             <>
               <Stack.Screen component={CoupleTabs} name="CoupleTabs" />
+              {journeyScreens}
             </>
           )}
           {role === 'staff' && (
             <>
               <Stack.Screen component={StaffTabs} name="StaffTabs" />
+              {contentScreens}
               {coupleManagementScreens}
             </>
           )}

@@ -5,6 +5,8 @@ import type { CoupleTabParamList } from './CoupleTabs';
 import type { AccountParamList } from './groups/account-screens';
 import type { PhotoParamList } from './groups/photo-screens';
 import type { CoupleManagementParamList } from './groups/couple-management-screens';
+import type { JourneyParamList } from './groups/journey-screens';
+import type { ContentParamList } from './groups/content-screens';
 import type { StaffTabParamList } from './StaffTabs';
 
 /** The routes of the one stack. Each file in groups/ declares those of its feature. */
@@ -14,7 +16,9 @@ export type RootStackParamList = {
   StaffTabs: NavigatorScreenParams<StaffTabParamList> | undefined;
 } & AccountParamList &
   PhotoParamList &
-  CoupleManagementParamList;
+  CoupleManagementParamList &
+  JourneyParamList &
+  ContentParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,

@@ -12,13 +12,24 @@ interface ApiClientOptions {
   headers?: Record<string, string>;
   /** Called when the server refuses the token in `headers`. */
   onUnauthenticated?: () => void;
+  /** Called for a 5xx, a timeout or a transport failure. */
+  onServerFailure?: () => void;
 }
 
-export function createApiClient({ apiUrl, headers, onUnauthenticated }: ApiClientOptions) {
+export function createApiClient({
+  apiUrl,
+  headers,
+  onUnauthenticated,
+  onServerFailure,
+}: ApiClientOptions) {
   const client = createClient<paths>({ baseUrl: apiUrl, headers, fetch: fetchWithTimeout });
   client.use({
     onResponse({ response }) {
       if (response.status === 401) onUnauthenticated?.();
+      if (response.status >= 500) onServerFailure?.();
+    },
+    onError({ request }) {
+      if (!request.signal.aborted) onServerFailure?.();
     },
   });
   return client;
@@ -33,6 +44,14 @@ export async function readResponse<Data>(
   });
   if (!response.ok) throw createResponseError(response.status, error);
   return data as Data;
+}
+
+/** Resolves with false if the server does not respond or reports a failure. */
+export function checkServerHealth(client: ApiClient) {
+  return client.GET('/healthz').then(
+    ({ response }) => response.status < 500,
+    () => false,
+  );
 }
 
 async function fetchWithTimeout(request: Request) {

@@ -25,6 +25,11 @@ export interface Clipboard {
   copyText(text: string): Promise<void>;
 }
 
+export interface Connectivity {
+  /** Reports the current state and each change, until the returned function is called. */
+  subscribe(listener: (hasNetwork: boolean) => void): () => void;
+}
+
 export interface DatePickerProps {
   title: string;
   isOpen: boolean;
@@ -67,6 +72,7 @@ export interface FileTransfer {
 /** Everything that needs native code. The entry point passes the implementations to `App`. */
 export interface DeviceServices {
   clipboard: Clipboard;
+  connectivity: Connectivity;
   DatePicker: ComponentType<DatePickerProps>;
   externalLinks: ExternalLinks;
   fileTransfer: FileTransfer;

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { createQueryClient } from '../services/query-client';
 import { AccountContext, createAccountScope } from './account-scope';
 import { useAppScope } from './app-scope';
+import { selectIsOffline } from './connection-store';
 
 interface SessionProviderProps {
   /** Null while signed out. It must not change; give the provider a new key instead. */
@@ -27,6 +28,17 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
     });
     return () => subscription.remove();
   }, []);
+
+  const { connectionStore } = appScope;
+  useEffect(() => connectionStore.getState().startMonitoring(), [connectionStore]);
+  useEffect(
+    () =>
+      connectionStore.subscribe((state, previousState) => {
+        const isReconnected = selectIsOffline(previousState) && !selectIsOffline(state);
+        if (isReconnected) void queryClient.invalidateQueries();
+      }),
+    [connectionStore, queryClient],
+  );
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -24,7 +24,7 @@ export function createAccountScope(
   session: Session,
   queryClient: QueryClient,
 ): AccountScope {
-  const { apiUrl, sessionStore } = appScope;
+  const { apiUrl, connectionStore, sessionStore } = appScope;
   const sessionController = new AbortController();
   const unsubscribe = sessionStore.subscribe((state) => {
     if (state.session === session) return;
@@ -39,6 +39,7 @@ export function createAccountScope(
     onUnauthenticated: () => {
       if (!sessionController.signal.aborted) void sessionStore.getState().endSession('expired');
     },
+    onServerFailure: connectionStore.getState().reportFailure,
   });
   return {
     ...appScope,

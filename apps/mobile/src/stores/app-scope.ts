@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 
-import { createApiClient, type ApiClient } from '../services/api-client';
+import { checkServerHealth, createApiClient, type ApiClient } from '../services/api-client';
 import type { DeviceServices } from '../services/device-services';
+import { createConnectionStore, type ConnectionStore } from './connection-store';
 import { createSessionStore, type SessionStore } from './session-store';
 
 /** The dependencies that live as long as the app. */
@@ -10,16 +11,21 @@ export interface AppScope {
   services: DeviceServices;
   /** Sends no token. */
   publicApi: ApiClient;
+  connectionStore: ConnectionStore;
   sessionStore: SessionStore;
 }
 
 export const AppContext = createContext<AppScope | null>(null);
 
 export function createAppScope(apiUrl: string, services: DeviceServices): AppScope {
+  const publicApi = createApiClient({ apiUrl });
   return {
     apiUrl,
     services,
-    publicApi: createApiClient({ apiUrl }),
+    publicApi,
+    connectionStore: createConnectionStore(services.connectivity, () =>
+      checkServerHealth(publicApi),
+    ),
     sessionStore: createSessionStore(services.tokenStorage),
   };
 }
