@@ -3,8 +3,11 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 import type { FileTransfer } from '../device-services';
 
-/** Path separators, and what iOS would write unescaped into the part's header. */
-const UNSAFE_FILENAME_CHARACTERS = /[/\\"\r\n]/g;
+/**
+ * Path separators, what iOS would write unescaped into the part's header, and what expo-file-system
+ * leaves unencoded although java.net.URI rejects it.
+ */
+const UNSAFE_FILENAME_CHARACTERS = /[/\\"\r\n[\]|^]/g;
 
 export const fileTransfer: FileTransfer = {
   async uploadFile({ url, headers, fieldName, file, onProgress, signal }) {

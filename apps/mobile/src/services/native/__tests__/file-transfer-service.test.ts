@@ -72,9 +72,9 @@ test('sends a multipart part that has the picked filename', async () => {
 });
 
 test('replaces filename characters that would break the path or the header', async () => {
-  await uploadFile({ file: { uri: PICKED_URI, filename: '12/06 "first dance".jpg' } });
+  await uploadFile({ file: { uri: PICKED_URI, filename: '12/06 "dance" [2].jpg' } });
 
-  expect(mockUpload.mock.lastCall?.[0]).toBe('file:///cache/uploads/uuid/12_06 _first dance_.jpg');
+  expect(mockUpload.mock.lastCall?.[0]).toBe('file:///cache/uploads/uuid/12_06 _dance_ _2_.jpg');
 });
 
 test('resolves with the status and body of a refusal', async () => {
