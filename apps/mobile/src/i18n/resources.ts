@@ -1,5 +1,6 @@
 import enAlbum from './locales/en/album.json';
 import enAuth from './locales/en/auth.json';
+import enBiometrics from './locales/en/biometrics.json';
 import enCommon from './locales/en/common.json';
 import enConnection from './locales/en/connection.json';
 import enContent from './locales/en/content.json';
@@ -9,11 +10,14 @@ import enErrors from './locales/en/errors.json';
 import enGallery from './locales/en/gallery.json';
 import enGuide from './locales/en/guide.json';
 import enHome from './locales/en/home.json';
+import enMessages from './locales/en/messages.json';
+import enNotifications from './locales/en/notifications.json';
 import enSettings from './locales/en/settings.json';
 import enSongs from './locales/en/songs.json';
 import enUpload from './locales/en/upload.json';
 import trAlbum from './locales/tr/album.json';
 import trAuth from './locales/tr/auth.json';
+import trBiometrics from './locales/tr/biometrics.json';
 import trCommon from './locales/tr/common.json';
 import trConnection from './locales/tr/connection.json';
 import trContent from './locales/tr/content.json';
@@ -23,6 +27,8 @@ import trErrors from './locales/tr/errors.json';
 import trGallery from './locales/tr/gallery.json';
 import trGuide from './locales/tr/guide.json';
 import trHome from './locales/tr/home.json';
+import trMessages from './locales/tr/messages.json';
+import trNotifications from './locales/tr/notifications.json';
 import trSettings from './locales/tr/settings.json';
 import trSongs from './locales/tr/songs.json';
 import trUpload from './locales/tr/upload.json';
@@ -36,6 +42,7 @@ export const resources = {
     translation: {
       album: enAlbum,
       auth: enAuth,
+      biometrics: enBiometrics,
       common: enCommon,
       connection: enConnection,
       content: enContent,
@@ -45,6 +52,8 @@ export const resources = {
       gallery: enGallery,
       guide: enGuide,
       home: enHome,
+      messages: enMessages,
+      notifications: enNotifications,
       settings: enSettings,
       songs: enSongs,
       upload: enUpload,
@@ -54,6 +63,7 @@ export const resources = {
     translation: {
       album: trAlbum,
       auth: trAuth,
+      biometrics: trBiometrics,
       common: trCommon,
       connection: trConnection,
       content: trContent,
@@ -63,6 +73,8 @@ export const resources = {
       gallery: trGallery,
       guide: trGuide,
       home: trHome,
+      messages: trMessages,
+      notifications: trNotifications,
       settings: trSettings,
       songs: trSongs,
       upload: trUpload,

@@ -11,6 +11,7 @@ import { photoScreens } from './groups/photo-screens';
 import { coupleManagementScreens } from './groups/couple-management-screens';
 import { journeyScreens } from './groups/journey-screens';
 import { contentScreens } from './groups/content-screens';
+import { messageScreens } from './groups/message-screens';
 import { Stack } from './stack';
 import { StaffTabs } from './StaffTabs';
 
@@ -45,6 +46,7 @@ export function RootNavigator({ role }: { role: Role | undefined }) {
           {role && (
             <>
               {accountScreens}
+              {messageScreens}
               {photoScreens}
             </>
           )}

@@ -7,6 +7,7 @@ import type { PhotoParamList } from './groups/photo-screens';
 import type { CoupleManagementParamList } from './groups/couple-management-screens';
 import type { JourneyParamList } from './groups/journey-screens';
 import type { ContentParamList } from './groups/content-screens';
+import type { MessageParamList } from './groups/message-screens';
 import type { StaffTabParamList } from './StaffTabs';
 
 /** The routes of the one stack. Each file in groups/ declares those of its feature. */
@@ -18,7 +19,8 @@ export type RootStackParamList = {
   PhotoParamList &
   CoupleManagementParamList &
   JourneyParamList &
-  ContentParamList;
+  ContentParamList &
+  MessageParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,
