@@ -2,6 +2,8 @@ import type { Couple } from '@duvak/api-types';
 import { t } from 'i18next';
 
 import { coupleKeys } from '../hooks/use-couples';
+import { photoKeys } from '../hooks/use-photos';
+import { selectionKeys } from '../hooks/use-selection';
 import { readResponse } from '../services/api-client';
 import { hasErrorCode } from '../services/api-error';
 import { uploadPhoto } from '../services/photo-upload';
@@ -152,7 +154,8 @@ function createUploadStore(scope: AccountScope) {
       coupleKeys.detail(coupleId),
       (couple) => couple && { ...couple, openBatch: undefined },
     );
-    void queryClient.invalidateQueries({ queryKey: coupleKeys.all });
+    const queryKeys = [coupleKeys.all, photoKeys.couple(coupleId), selectionKeys.detail(coupleId)];
+    queryKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
   }
 
   return {

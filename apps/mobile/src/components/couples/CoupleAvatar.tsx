@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: tints.info.background,
   },
-  initials: { fontSize: 21 },
+  initials: { fontSize: 20 },
 });

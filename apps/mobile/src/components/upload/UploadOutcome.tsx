@@ -32,7 +32,7 @@ export function UploadOutcome({ coupleId, files }: UploadOutcomeProps) {
           key={id}
           message={getErrorMessage(error)}
           tint="error"
-          title={image.filename}
+          title={`${image.filename}:`}
         />
       ))}
       {unnamedFailureCount > 0 && (

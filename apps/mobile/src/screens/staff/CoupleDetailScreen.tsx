@@ -1,10 +1,12 @@
 import { CoupleHeader } from '../../components/couples/CoupleHeader';
 import { CredentialsRow } from '../../components/couples/CredentialsRow';
+import { PhotosRow } from '../../components/couples/PhotosRow';
 import { StageCard } from '../../components/couples/StageCard';
 import { QueryView } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { FavouritesCard } from '../../components/selection/FavouritesCard';
 import { UploadCard } from '../../components/upload/UploadCard';
 import { useCouple } from '../../hooks/use-couples';
 import type { ScreenProps } from '../../navigation/stack';
@@ -18,8 +20,10 @@ export function CoupleDetailScreen({ route }: ScreenProps<'CoupleDetail'>) {
         {(couple) => (
           <ScrollContent refreshQueries={[coupleQuery]}>
             <StageCard couple={couple} />
+            <FavouritesCard couple={couple} />
             <UploadCard couple={couple} />
             <RowGroup>
+              <PhotosRow couple={couple} />
               <CredentialsRow couple={couple} />
             </RowGroup>
           </ScrollContent>

@@ -1,5 +1,5 @@
 import type { Couple, UploadResult } from '@duvak/api-types';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { StartedUpload } from '../../../../dev/fakes/fake-services';
 import { createCouple } from '../../../../dev/testing/factories/couples';
@@ -24,6 +24,12 @@ function createUploadApi(couple?: Couple) {
     .setReply(DISCARD_ROUTE, () => undefined);
 }
 
+/** Presses a button whose store updates follow in microtasks, which must run inside `act`. */
+async function pressAndFlush(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(() => Promise.resolve(fireEvent.press(button)));
+}
+
 /** Picks files named 1.jpg to FILE_COUNT.jpg on the detail screen. */
 async function startUpload(fileCount: number, api = createUploadApi()) {
   const { services } = await renderCoupleDetail(api);
@@ -31,7 +37,7 @@ async function startUpload(fileCount: number, api = createUploadApi()) {
     uri: `file:///${index + 1}.jpg`,
     filename: `${index + 1}.jpg`,
   }));
-  await pressControl('Upload photos');
+  await pressAndFlush('Upload photos');
   const { uploads } = services.fileTransfer;
 
   async function findUpload(index: number) {
@@ -72,7 +78,7 @@ describe('uploading', () => {
     await respondInOrder([created, created, PROXY_ERROR, created, created]);
 
     expect(await screen.findByText('4 photos not published')).toBeOnTheScreen();
-    expect(screen.getByText('3.jpg That is too large to send.')).toBeOnTheScreen();
+    expect(screen.getByText('3.jpg: That is too large to send.')).toBeOnTheScreen();
     expect(api.listRequests(PUBLISH_ROUTE)).toEqual([]);
 
     await pressControl('Retry');
@@ -122,7 +128,7 @@ describe('uploading', () => {
       createResponse({ uploadStatus: 'rejected', errorCode: 'image_corrupt' }),
     ]);
 
-    expect(await screen.findByText('1.jpg The file is damaged or incomplete.')).toBeOnTheScreen();
+    expect(await screen.findByText('1.jpg: The file is damaged or incomplete.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
   });
 
@@ -138,7 +144,7 @@ describe('uploading', () => {
       1,
       createUploadApi().setReply(OPEN_ROUTE, failNetwork),
     );
-    await screen.findByText(/^1\.jpg We can’t reach the studio/);
+    await screen.findByText(/^1\.jpg: We can’t reach the studio/);
     api.setReply(OPEN_ROUTE, { id: 'batch-1', photoCount: 0 });
     await pressControl('Retry');
 
@@ -148,7 +154,7 @@ describe('uploading', () => {
   it('stops without publishing on Cancel', async () => {
     const { api, uploads, respondInOrder } = await startUpload(10);
     await respondInOrder([createResponse()]);
-    await pressControl('Cancel');
+    await pressAndFlush('Cancel');
 
     expect(await screen.findByText(/^9 files were cancelled/)).toBeOnTheScreen();
     expect(uploads).toHaveLength(MAX_CONCURRENT_UPLOADS + 1);
@@ -184,7 +190,7 @@ describe('leaving the screen', () => {
       .setReply('GET /couples/{coupleId}', otherCouple)
       .setReply(OPEN_ROUTE, { id: 'batch-2', photoCount: 0 });
     await pressControl(/Işıl & Can/);
-    await pressControl('Upload photos');
+    await pressAndFlush('Upload photos');
     await findUpload(1);
     await respondInOrder([createResponse(), createResponse()]);
 

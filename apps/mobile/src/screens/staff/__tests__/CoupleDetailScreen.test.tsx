@@ -18,6 +18,12 @@ it('shows the wedding date, the phone number and the stage', async () => {
   expect(screen.getByText('Stage 5 of 7')).toBeOnTheScreen();
 });
 
+it('shows the number of published photos', async () => {
+  await renderCoupleDetail(createCoupleApi(createCouple({ photoCount: 1284 })));
+
+  expect(screen.getByRole('button', { name: 'Photos' })).toHaveTextContent(/1,284 photos/);
+});
+
 describe('sign-in details', () => {
   it('shows an unsent message', async () => {
     const couple = createCouple({ credentialsDeliveryStatus: 'failed', hasSignedIn: false });
