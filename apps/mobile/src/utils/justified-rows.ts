@@ -22,7 +22,7 @@ const MAX_TARGET_HEIGHT = 200;
 const MAX_HEIGHT_FACTOR = 1.7;
 const UNFILLED_HEIGHT_FACTOR = 1.2;
 /** A tile holds a 44-point button and leaves an area that opens the photo. */
-const MIN_TILE_WIDTH = 60;
+const MIN_TILE_SIZE = 56;
 const MIN_TILE_ASPECT_RATIO = 0.4;
 const MAX_TILE_ASPECT_RATIO = 6;
 
@@ -56,8 +56,8 @@ export function layoutJustifiedRows<Item extends Size>(
 
   function improvesRow(item: Item) {
     const extended = [...rowItems, item];
-    const minWidth = getFilledHeight(extended) * Math.min(...extended.map(getTileAspectRatio));
-    return minWidth >= MIN_TILE_WIDTH && getDeviation(extended) < getDeviation(rowItems);
+    const minSize = getFilledHeight(extended) * Math.min(1, ...extended.map(getTileAspectRatio));
+    return minSize >= MIN_TILE_SIZE && getDeviation(extended) < getDeviation(rowItems);
   }
 
   function closeRow() {

@@ -1,14 +1,12 @@
 import type { Photo } from '@duvak/api-types';
 import { colors, spacing } from '@duvak/theme';
-import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Gallery, PhotoFilter } from '../../hooks/use-gallery';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import type { JustifiedRow } from '../../utils/justified-rows';
+import { useViewedPhotoStore } from '../../stores/viewed-photo-store';
 import { ErrorState } from '../ErrorState';
 import { GalleryTile } from './GalleryTile';
 import { JustifiedGrid } from './JustifiedGrid';
@@ -25,8 +23,7 @@ interface GalleryGridProps {
 export function GalleryGrid({ gallery, photos, filter, bottomInset }: GalleryGridProps) {
   const { coupleId } = gallery;
   const refreshProps = usePullToRefresh([gallery]);
-  const listRef = useRef<FlashListRef<JustifiedRow<Photo>>>(null);
-  useScrollToTop(listRef);
+  const viewedPhotoId = useViewedPhotoStore((state) => state.photoId);
 
   const renderTile = useCallback(
     (photo: Photo, index: number) => (
@@ -38,10 +35,10 @@ export function GalleryGrid({ gallery, photos, filter, bottomInset }: GalleryGri
   return (
     <JustifiedGrid
       {...refreshProps}
+      centredPhotoId={viewedPhotoId}
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListFooterComponent={gallery.hasNextPage ? <NextPageState gallery={gallery} /> : null}
       photos={photos}
-      ref={listRef}
       renderTile={renderTile}
     />
   );

@@ -1,7 +1,8 @@
 import type { PhotoSummary } from '@duvak/api-types';
 import { spacing } from '@duvak/theme';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layoutJustifiedRows, type JustifiedRow } from '../../utils/justified-rows';
@@ -15,17 +16,34 @@ interface JustifiedGridProps<Item> extends ListProps<Item> {
   photos: readonly Item[];
   /** Fills one tile. Tiles are recycled, and all re-render when this function changes. */
   renderTile: (photo: Item, index: number) => ReactNode;
-  ref?: RefObject<FlashListRef<JustifiedRow<Item>> | null>;
+  /** The list scrolls this photo's row to its middle. */
+  centredPhotoId?: string;
 }
 
 /** A list as wide as the window, in which each photo keeps its aspect ratio. */
 export function JustifiedGrid<Item extends PhotoSummary>({
   photos,
   renderTile,
+  centredPhotoId,
   ...listProps
 }: JustifiedGridProps<Item>) {
   const { width } = useWindowDimensions();
   const rows = useMemo(() => layoutJustifiedRows(photos, width, spacing.photoGap), [photos, width]);
+  const listRef = useRef<FlashListRef<JustifiedRow<Item>>>(null);
+  useScrollToTop(listRef);
+
+  const centredRowIndex = useMemo(
+    () => rows.findIndex(({ tiles }) => tiles.some(({ item }) => item.id === centredPhotoId)),
+    [rows, centredPhotoId],
+  );
+  useEffect(() => {
+    if (centredRowIndex === -1) return;
+    void listRef.current?.scrollToIndex({
+      index: centredRowIndex,
+      viewPosition: 0.5,
+      animated: false,
+    });
+  }, [centredRowIndex]);
 
   const renderRow = useCallback(
     ({ item: row }: { item: JustifiedRow<Item> }) => (
@@ -46,6 +64,7 @@ export function JustifiedGrid<Item extends PhotoSummary>({
       data={rows}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={getRowKey}
+      ref={listRef}
       renderItem={renderRow}
       {...listProps}
     />

@@ -10,12 +10,19 @@ import { useFilteredPhotos, type Gallery, type PhotoFilter } from '../../hooks/u
 import { useAccountScope } from '../../stores/account-scope';
 import { Chip, ChipBar } from '../Chip';
 import { EmptyState } from '../EmptyState';
+import { Gradient } from '../Gradient';
 import { QueryView } from '../QueryView';
 import { ScrollContent } from '../ScrollContent';
 import { SELECTION_BAR_CLEARANCE, SelectionBar } from '../selection/SelectionBar';
 import { GalleryGrid } from './GalleryGrid';
 import { GallerySkeleton } from './GallerySkeleton';
 import { Polaroids } from './Polaroids';
+
+/** Fades the photos out behind the floating bars. */
+const FADE_STOPS = [
+  { offset: 0.2, color: colors.background, opacity: 0 },
+  { offset: 0.7, color: colors.background, opacity: 0.94 },
+];
 
 interface PhotoBrowserProps {
   gallery: Gallery;
@@ -94,6 +101,11 @@ function FilteredPhotos({
           {hasSelectionBar && <View style={styles.barSpace} />}
         </ScrollContent>
       )}
+      {hasSelectionBar && filteredPhotos.length > 0 && (
+        <View style={[styles.fade, { height: bottomInset }]}>
+          <Gradient direction="vertical" stops={FADE_STOPS} />
+        </View>
+      )}
       {hasSelectionBar && <SelectionBar coupleId={gallery.coupleId} />}
     </>
   );
@@ -101,5 +113,6 @@ function FilteredPhotos({
 
 const styles = StyleSheet.create({
   filters: { paddingBottom: spacing.sm },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   barSpace: { height: SELECTION_BAR_CLEARANCE },
 });

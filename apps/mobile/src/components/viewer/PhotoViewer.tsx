@@ -1,12 +1,13 @@
 import type { Photo } from '@duvak/api-types';
 import { colors } from '@duvak/theme';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useDateFormatter } from '../../hooks/use-date-formatter';
+import { setViewedPhotoId } from '../../stores/viewed-photo-store';
 import { FocusedStatusBar } from '../FocusedStatusBar';
 import { Filmstrip } from './Filmstrip';
 import { getDismissProgress } from './transforms';
@@ -49,8 +50,16 @@ export function PhotoViewer({
       ),
     [photos, photoId],
   );
-  const showPhoto = useCallback((nextIndex: number) => setPhotoId(photos[nextIndex]?.id), [photos]);
+  const showPhoto = useCallback(
+    (nextIndex: number) => {
+      setPhotoId(photos[nextIndex]?.id);
+      setViewedPhotoId(photos[nextIndex]?.id);
+    },
+    [photos],
+  );
   const toggleControls = useCallback(() => setAreControlsVisible((isVisible) => !isVisible), []);
+
+  useEffect(() => () => setViewedPhotoId(undefined), []);
 
   const photo = photos[index];
   const positionText = t('gallery.viewer.position', { number: index + 1, total: photoCount });

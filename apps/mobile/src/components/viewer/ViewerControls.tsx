@@ -27,7 +27,7 @@ interface ViewerControlsProps {
   children: ReactNode;
 }
 
-/** The bars above and below the photo. Touches between them reach the pager. */
+/** The bars above and below the photo. */
 export function ViewerControls({
   title,
   subtitle,
@@ -45,15 +45,13 @@ export function ViewerControls({
     opacity: visibility.get() * Math.max(0, 1 - Math.abs(dismissY.get()) / FADE_DISTANCE),
   }));
 
+  const barStyle = [styles.bar, !isVisible && styles.hidden, fadeStyle];
+  const paddingTop = insets.top + spacing.sm;
+  const paddingBottom = Math.max(insets.bottom - spacing.sm, spacing.sm);
+
   return (
-    <Animated.View aria-hidden={!isVisible} style={[styles.overlay, fadeStyle]}>
-      <View
-        style={[
-          styles.topBar,
-          { paddingTop: insets.top + spacing.sm },
-          !isVisible && styles.hidden,
-        ]}
-      >
+    <>
+      <Animated.View aria-hidden={!isVisible} style={[barStyle, styles.topBar, { paddingTop }]}>
         <View style={styles.barBackground} />
         <IconButton icon={X} label={t('common.actions.close')} onPress={onClose} variant="onDark" />
         <View style={styles.titles}>
@@ -66,28 +64,20 @@ export function ViewerControls({
             </Text>
           )}
         </View>
-      </View>
-      <View
-        style={[
-          styles.bottomBar,
-          { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) },
-          !isVisible && styles.hidden,
-        ]}
+      </Animated.View>
+      <Animated.View
+        aria-hidden={!isVisible}
+        style={[barStyle, styles.bottomBar, { paddingBottom }]}
       >
         <View style={styles.barBackground} />
         {children}
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    inset: 0,
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
+  bar: { position: 'absolute', left: 0, right: 0 },
   hidden: { pointerEvents: 'none' },
   barBackground: {
     position: 'absolute',
@@ -96,11 +86,12 @@ const styles = StyleSheet.create({
     opacity: 0.72,
   },
   topBar: {
+    top: 0,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1, marginRight: sizes.touchTarget, paddingHorizontal: spacing.sm },
-  bottomBar: { gap: spacing.xs, paddingTop: spacing.sm },
+  bottomBar: { bottom: 0, gap: spacing.xs, paddingTop: spacing.sm },
 });
