@@ -1,4 +1,4 @@
-import { getDemoCoupleLogin } from '../support/api';
+import { getDemoCoupleLogin, STAFF_LOGIN } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 
@@ -40,4 +40,23 @@ test('empty galleries', async ({ openApp, t }) => {
   await withoutFavourites.getByRole('tab', { name: t('common.tabs.gallery') }).click();
   await withoutFavourites.getByRole('radio', { name: t('gallery.favourites') }).click();
   await captureScreen(withoutFavourites, 'gallery-no-favourites');
+});
+
+test('favourites for staff', async ({ openApp, t }) => {
+  const page = await openApp(STAFF_LOGIN);
+  await page.getByRole('button', { name: /Işıl & Can/ }).click();
+  await page.getByRole('button', { name: t('gallery.reopen.action'), exact: true }).click();
+  await captureScreen(page, 'staff-reopen');
+  await page.getByRole('button', { name: t('common.actions.cancel') }).click();
+  await captureScreen(page, 'staff-favourites-card');
+
+  const stripLabel = t('gallery.card.view', { count: 99 }).replace('99', '\\d+');
+  await page.getByRole('button', { name: new RegExp(stripLabel) }).click();
+  await captureScreen(page, 'staff-photos');
+
+  await page
+    .getByRole('button', { name: /\.jpg$/ })
+    .first()
+    .click();
+  await captureScreen(page, 'staff-viewer');
 });

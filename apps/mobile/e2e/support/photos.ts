@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { crc32, deflateSync } from 'node:zlib';
+import type { Page } from '@playwright/test';
 
 import { readResponse, type ApiClient } from '../../src/services/api-client';
 
@@ -67,4 +68,11 @@ export async function markFavourites(coupleApi: ApiClient, photoIds: string[]) {
     const request = { params: { path: { photoId } }, body: { isFavourite: true } };
     await readResponse(coupleApi.PUT('/photos/{photoId}/favourite', request));
   }
+}
+
+/** Takes the result of `openApp`, in English. */
+export async function openGallery(openingPage: Promise<Page>) {
+  const page = await openingPage;
+  await page.getByRole('tab', { name: 'Gallery' }).click();
+  return page;
 }
