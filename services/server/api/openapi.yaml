@@ -852,6 +852,133 @@ paths:
           description: The note is deleted.
         default: { $ref: '#/components/responses/Problem' }
 
+  /couples/{coupleId}/threads:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: listCoupleThreads
+      summary: List a couple's threads, latest message first
+      x-roles: [couple, staff]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of threads.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ThreadPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createThread
+      summary: Open a request and notify staff
+      description: A photo that is not one of the couple's published photos returns 404.
+      x-roles: [couple]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ThreadInput' }
+      responses:
+        '201':
+          description: The thread.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ThreadDetail' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /threads:
+    get:
+      operationId: listInboxThreads
+      summary: List the threads of all couples that have one status
+      description: Open threads are ordered longest waiting first, the others latest message first.
+      x-roles: [staff]
+      parameters:
+        - name: status
+          in: query
+          description: '`open` when omitted.'
+          schema: { $ref: '#/components/schemas/ThreadStatus' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of threads.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ThreadPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /threads/{threadId}:
+    parameters:
+      - $ref: '#/components/parameters/ThreadId'
+    get:
+      operationId: getThread
+      summary: Get a thread with its messages; this does not mark it as read
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The thread.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ThreadDetail' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /threads/{threadId}/messages:
+    parameters:
+      - $ref: '#/components/parameters/ThreadId'
+    post:
+      operationId: createMessage
+      summary: Reply to a thread and notify the other side
+      description: |
+        From any status, a staff reply makes the thread `answered` and a couple's reply makes it
+        `open`. A photo that is not one of the couple's published photos returns 404.
+      x-roles: [couple, staff]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MessageInput' }
+      responses:
+        '201':
+          description: The message.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /threads/{threadId}/read:
+    parameters:
+      - $ref: '#/components/parameters/ThreadId'
+    post:
+      operationId: markThreadRead
+      summary: Mark a thread, and the caller's notifications about it, as read
+      description: Idempotent. Only the couple's call clears `unreadReplyCount`.
+      x-roles: [couple, staff]
+      responses:
+        '204':
+          description: The thread is read.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /threads/{threadId}/close:
+    parameters:
+      - $ref: '#/components/parameters/ThreadId'
+    post:
+      operationId: closeThread
+      summary: Close a thread
+      description: Idempotent.
+      x-roles: [staff]
+      responses:
+        '200':
+          description: The closed thread.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ThreadDetail' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /notifications:
     get:
       operationId: listNotifications
@@ -866,6 +993,92 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /notifications/read:
+    post:
+      operationId: markAllNotificationsRead
+      summary: Mark all of the calling account's notifications as read
+      x-roles: [couple, staff]
+      responses:
+        '204':
+          description: The notifications are read.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /notifications/{notificationId}/read:
+    parameters:
+      - $ref: '#/components/parameters/NotificationId'
+    post:
+      operationId: markNotificationRead
+      summary: Mark one of the calling account's notifications as read
+      description: Idempotent.
+      x-roles: [couple, staff]
+      responses:
+        '204':
+          description: The notification is read.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /badges:
+    get:
+      operationId: getBadges
+      summary: Count what waits for the calling account
+      description: The counts change with the `notifications` and `threads` events.
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Badges' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /device:
+    put:
+      operationId: registerDevice
+      summary: Set where and how the calling session receives pushes
+      description: |
+        Replaces the session's registration, and takes the token from any other session. The
+        registration ends with the session.
+      x-roles: [couple, staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceInput' }
+      responses:
+        '204':
+          description: The device is registered.
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unregisterDevice
+      summary: Stop the calling session's pushes
+      description: Idempotent.
+      x-roles: [couple, staff]
+      responses:
+        '204':
+          description: The device is not registered.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /events:
+    get:
+      operationId: streamEvents
+      summary: Receive live events over a WebSocket
+      description: |
+        The upgrade is anonymous. Within the timeout, the client sends `{"token": "..."}` as its
+        first and only frame. The server answers `{"type": "ready"}` and then sends one `LiveEvent`
+        per text frame. Events are not replayed, so a client refetches its data after `ready`.
+
+        Close code 4401 means that the session is refused, revoked or expired. After any other
+        close, the client reconnects with backoff.
+      x-roles: [anonymous]
+      x-timeout-seconds: 10
+      security: []
+      responses:
+        '101':
+          description: The connection is a WebSocket.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LiveEvent' }
         default: { $ref: '#/components/responses/Problem' }
 
 components:
@@ -908,6 +1121,24 @@ components:
       in: path
       required: true
       schema: { type: string, format: uuid }
+    ThreadId:
+      name: threadId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    NotificationId:
+      name: notificationId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: |
+        A value that is unique within the account, such as a UUID. A repeated request creates
+        nothing and returns the record of the first. A different request with a used key returns
+        409 `idempotency_key_reused`. A refused request does not use its key.
+      schema: { type: string, minLength: 1, maxLength: 100, pattern: '^[!-~]+$' }
     PhotoVersion:
       name: v
       in: query
@@ -963,6 +1194,7 @@ components:
         - favourite_limit_reached
         - forbidden
         - guide_notes_changed
+        - idempotency_key_reused
         - image_corrupt
         - image_too_large
         - image_too_many_pixels
@@ -1470,6 +1702,117 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/GuideNote' } }
         nextCursor: { type: string, nullable: true, description: Null; the list has one page. }
 
+    ThreadCategory:
+      type: string
+      enum: [retouch, album_cover, delivery, other]
+
+    ThreadStatus:
+      type: string
+      enum: [open, answered, closed]
+
+    Thread:
+      type: object
+      required:
+        - id
+        - coupleId
+        - partnerNames
+        - category
+        - status
+        - lastMessage
+        - lastMessageAt
+        - unreadReplyCount
+      properties:
+        id: { type: string, format: uuid }
+        coupleId: { type: string, format: uuid }
+        partnerNames: { type: array, minItems: 2, maxItems: 2, items: { type: string } }
+        category: { $ref: '#/components/schemas/ThreadCategory' }
+        status: { $ref: '#/components/schemas/ThreadStatus' }
+        lastMessage: { $ref: '#/components/schemas/MessagePreview' }
+        lastMessageAt: { type: string, format: date-time }
+        waitingSince:
+          type: string
+          format: date-time
+          description: The time of the first unanswered message. Present for an open thread.
+        unreadReplyCount:
+          type: integer
+          description: The staff replies that the couple has not read, whoever the caller is.
+
+    ThreadDetail:
+      allOf:
+        - $ref: '#/components/schemas/Thread'
+        - type: object
+          required: [messages]
+          properties:
+            messages:
+              type: array
+              description: Oldest first.
+              items: { $ref: '#/components/schemas/Message' }
+
+    ThreadPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Thread' } }
+        nextCursor: { type: string, nullable: true }
+
+    ThreadInput:
+      type: object
+      required: [category, text]
+      properties:
+        category: { $ref: '#/components/schemas/ThreadCategory' }
+        text: { type: string, minLength: 1, maxLength: 1000 }
+        photoIds:
+          type: array
+          maxItems: 3
+          uniqueItems: true
+          items: { type: string, format: uuid }
+      example: { category: delivery, text: When will the film be ready? }
+
+    MessageInput:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 1000 }
+        photoIds:
+          type: array
+          maxItems: 3
+          uniqueItems: true
+          items: { type: string, format: uuid }
+      example: { text: Thank you! }
+
+    MessagePreview:
+      type: object
+      required: [authorRole, text, photoCount]
+      properties:
+        authorRole: { $ref: '#/components/schemas/Role' }
+        text: { type: string, description: The first 200 characters. }
+        photoCount: { type: integer }
+
+    Message:
+      type: object
+      required: [id, threadId, authorRole, text, photoIds, photos, sentAt]
+      properties:
+        id: { type: string, format: uuid }
+        threadId: { type: string, format: uuid }
+        authorRole: { $ref: '#/components/schemas/Role' }
+        staffName: { type: string, description: The author of a staff message. }
+        text: { type: string }
+        photoIds: { type: array, items: { type: string, format: uuid } }
+        photos:
+          type: array
+          description: The photos of `photoIds` that still exist, in that order.
+          items: { $ref: '#/components/schemas/MessagePhoto' }
+        sentAt: { type: string, format: date-time }
+        idempotencyKey: { type: string, description: The `Idempotency-Key` that created it. }
+
+    MessagePhoto:
+      allOf:
+        - $ref: '#/components/schemas/PhotoSummary'
+        - type: object
+          required: [filename]
+          properties:
+            filename: { type: string }
+
     NotificationType:
       type: string
       enum:
@@ -1477,17 +1820,26 @@ components:
         - album_design_submitted
         - links_open
         - photos_ready
+        - request_received
+        - request_reply
         - selection_reopened
         - selection_submitted
         - stage_changed
 
     Notification:
       type: object
+      description: For `request_received` and `request_reply`, `refId` is the thread.
       required: [id, type, coupleId, refId, sentAt, read]
       properties:
         id: { type: string, format: uuid }
         type: { $ref: '#/components/schemas/NotificationType' }
         coupleId: { type: string, format: uuid }
+        partnerNames:
+          type: array
+          description: Present for staff.
+          minItems: 2
+          maxItems: 2
+          items: { type: string }
         refId: { type: string, format: uuid, description: The record that caused the notification. }
         sentAt: { type: string, format: date-time }
         read: { type: boolean }
@@ -1498,3 +1850,50 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
         nextCursor: { type: string, nullable: true }
+
+    Badges:
+      type: object
+      required: [unreadNotificationCount, unreadReplyCount, openThreadCount]
+      properties:
+        unreadNotificationCount: { type: integer }
+        unreadReplyCount: { type: integer, description: 0 for staff. }
+        openThreadCount: { type: integer, description: 0 for a couple. }
+
+    DeviceInput:
+      type: object
+      required: [token, platform, language, notifyEnabled]
+      properties:
+        token:
+          type: string
+          description: The APNs or FCM device token.
+          minLength: 1
+          maxLength: 1024
+          pattern: '^[!-~]+$'
+        platform: { type: string, enum: [ios, android] }
+        language: { type: string, enum: [en, tr] }
+        notifyEnabled: { type: boolean, description: False stops pushes but not notifications. }
+
+    LiveEventType:
+      type: string
+      description: '`ready` confirms the token. Every other value names data that has changed.'
+      enum:
+        - album_design
+        - album_options
+        - couple
+        - delivery_links
+        - guide_notes
+        - notifications
+        - photos
+        - ready
+        - selection
+        - songs
+        - threads
+
+    LiveEvent:
+      type: object
+      description: A hint to refetch. It carries no content.
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/LiveEventType' }
+        coupleId: { type: string, format: uuid, description: Present for the data of one couple. }
+        refId: { type: string, format: uuid, description: The thread of a `threads` event. }

@@ -17,12 +17,15 @@ import (
 
 // newHandler adds to the API what only development needs: the fakes and test data under /dev,
 // an exported preview, and CORS for the preview that Metro serves.
-func newHandler(server *app.App, messageSender *fakes.MessageSender, previewDir string) http.Handler {
+func newHandler(server *app.App, messageSender *fakes.MessageSender, pushSender *fakes.PushSender, previewDir string) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", server.Router)
 
 	mux.HandleFunc("GET /dev/messages", func(w http.ResponseWriter, _ *http.Request) {
 		writeJSON(w, messageSender.ListMessages())
+	})
+	mux.HandleFunc("GET /dev/pushes", func(w http.ResponseWriter, _ *http.Request) {
+		writeJSON(w, pushSender.ListPushes())
 	})
 	mux.HandleFunc("PUT /dev/message-failure", func(http.ResponseWriter, *http.Request) {
 		messageSender.SetFailing(true)

@@ -20,6 +20,7 @@ import (
 	"duvak/server/internal/app"
 	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
+	"duvak/server/internal/push"
 )
 
 type options struct {
@@ -69,12 +70,13 @@ func run(ctx context.Context, opts options) (err error) {
 	if err != nil {
 		return err
 	}
-	messageSender := &fakes.MessageSender{}
+	messageSender, pushSender := &fakes.MessageSender{}, &fakes.PushSender{}
 	deps := app.Dependencies{
 		Store:            data.store,
 		Logger:           slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Clock:            clock.System{},
 		MessageSender:    messageSender,
+		PushSender:       pushSender,
 		PasswordHashCost: bcrypt.MinCost,
 	}
 
@@ -95,9 +97,12 @@ func run(ctx context.Context, opts options) (err error) {
 	messageSender.OnSend = func(message fakes.Message) {
 		fmt.Printf("SMS to %s:\n%s\n", message.PhoneE164, message.Text)
 	}
+	pushSender.OnSend = func(message push.Message) {
+		fmt.Printf("Push to %s: %s. %s\n", message.Token, message.Title, message.Body)
+	}
 	seed.PrintLogins(seed.Options{IsEmpty: opts.isEmpty})
 	fmt.Printf("API listening on http://%s\n", listener.Addr())
-	return server.Serve(ctx, listener, newHandler(server, messageSender, opts.previewDir))
+	return server.Serve(ctx, listener, newHandler(server, messageSender, pushSender, opts.previewDir))
 }
 
 // getPhotosDir resolves DEV_PHOTOS_DIR against INIT_CWD, the directory in which npm was started,

@@ -12,6 +12,7 @@ import (
 	"duvak/server/internal/auth"
 	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
+	"duvak/server/internal/push"
 	"duvak/server/internal/sms"
 	"duvak/server/internal/store"
 )
@@ -35,11 +36,21 @@ func newServeCommand(environment map[string]string) *cobra.Command {
 }
 
 func runServer(ctx context.Context, settings config.Config, db *store.Store, logger *slog.Logger) error {
+	messageSender, err := sms.NewSender(settings.SMSGateway)
+	if err != nil {
+		return err
+	}
+	var pushSender push.Sender
+	if settings.PushGateway.URL != "" {
+		pushSender = push.GorushSender{Settings: settings.PushGateway}
+	}
+
 	server, err := app.New(ctx, settings, app.Dependencies{
 		Store:            db,
 		Logger:           logger,
 		Clock:            clock.System{},
-		MessageSender:    sms.UnconfiguredSender{},
+		MessageSender:    messageSender,
+		PushSender:       pushSender,
 		PasswordHashCost: auth.ProductionHashCost,
 	})
 	if err != nil {

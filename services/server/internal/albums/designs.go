@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/events"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/store"
 )
@@ -108,6 +109,9 @@ func (s *Service) changeDesign(ctx context.Context, coupleID uuid.UUID, change f
 			return store.AlbumDesign{}, err
 		}
 		if err := change(tx, design); err != nil {
+			return store.AlbumDesign{}, err
+		}
+		if err := events.PublishForCouple(ctx, tx, coupleID, events.TypeAlbumDesign, events.TypeCouple); err != nil {
 			return store.AlbumDesign{}, err
 		}
 		return tx.GetAlbumDesign(ctx, coupleID)

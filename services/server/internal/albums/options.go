@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/events"
 	"duvak/server/internal/store"
 )
 
@@ -50,5 +51,7 @@ func (s *Service) saveOption(ctx context.Context, optionID uuid.UUID, input Opti
 		}
 		option.SwatchHex = new("#" + strings.ToLower(strings.TrimPrefix(input.SwatchHex, "#")))
 	}
-	return option, s.Store.SaveAlbumOption(ctx, option)
+	return events.ChangeSharedContent(ctx, s.Store, events.TypeAlbumOptions, func(tx *store.Tx) (store.AlbumOption, error) {
+		return option, tx.SaveAlbumOption(ctx, option)
+	})
 }

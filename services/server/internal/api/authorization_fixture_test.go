@@ -23,14 +23,16 @@ func createOwnedRecords(t *testing.T, server *apitest.Server) ownedRecords {
 	owner := server.CreateCouple()
 	photo := server.PublishPhotos(owner, 1)[0]
 	return ownedRecords{owner: owner, valueByParameter: map[string]string{
-		"{coupleId}":  owner.ID.String(),
-		"{batchId}":   server.OpenBatch(owner).ID.String(),
-		"{photoId}":   photo.ID.String(),
-		"{rendition}": "thumbnail",
-		"{songId}":    createSong(owner, nil).ID.String(),
-		"{linkId}":    createLink(server, owner, nil).ID.String(),
-		"{optionId}":  createAlbumOption(server, "model", "Linen").ID.String(),
-		"{noteId}":    createGuideNote(server, "Timing").ID.String(),
+		"{coupleId}":       owner.ID.String(),
+		"{batchId}":        server.OpenBatch(owner).ID.String(),
+		"{photoId}":        photo.ID.String(),
+		"{rendition}":      "thumbnail",
+		"{songId}":         createSong(owner, nil).ID.String(),
+		"{linkId}":         createLink(server, owner, nil).ID.String(),
+		"{threadId}":       createThread(owner, nil).ID.String(),
+		"{notificationId}": listNotifications(owner.Client)[0].ID.String(),
+		"{optionId}":       createAlbumOption(server, "model", "Linen").ID.String(),
+		"{noteId}":         createGuideNote(server, "Timing").ID.String(),
 	}}
 }
 

@@ -15,7 +15,8 @@ import (
 )
 
 // anonymousRoutes repeats the document, so that opening a route to the public takes two edits.
-var anonymousRoutes = []string{"GET /healthz", "GET /studio", "POST /auth/login"}
+// GET /events authenticates its first frame instead of its request.
+var anonymousRoutes = []string{"GET /events", "GET /healthz", "GET /studio", "POST /auth/login"}
 
 func TestEveryRouteEnforcesItsDeclaredRoles(t *testing.T) {
 	t.Parallel()

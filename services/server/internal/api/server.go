@@ -18,10 +18,12 @@ import (
 	"duvak/server/internal/config"
 	"duvak/server/internal/couples"
 	"duvak/server/internal/deliverylinks"
+	"duvak/server/internal/events"
 	"duvak/server/internal/guidenotes"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/photos"
 	"duvak/server/internal/songs"
+	"duvak/server/internal/threads"
 )
 
 const compressionLevel = 5
@@ -40,6 +42,8 @@ type Server struct {
 	Songs         *songs.Service
 	DeliveryLinks *deliverylinks.Service
 	GuideNotes    *guidenotes.Service
+	Threads       *threads.Service
+	Events        *events.Hub
 }
 
 // NewRouter returns the handler of every route.

@@ -18,13 +18,16 @@ import (
 	"duvak/server/internal/config"
 	"duvak/server/internal/couples"
 	"duvak/server/internal/deliverylinks"
+	"duvak/server/internal/events"
 	"duvak/server/internal/guidenotes"
 	"duvak/server/internal/media"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/photos"
+	"duvak/server/internal/push"
 	"duvak/server/internal/sms"
 	"duvak/server/internal/songs"
 	"duvak/server/internal/store"
+	"duvak/server/internal/threads"
 )
 
 // Dependencies holds what differs between production, development and tests.
@@ -34,6 +37,8 @@ type Dependencies struct {
 	Clock            clock.Clock
 	MessageSender    sms.MessageSender
 	PasswordHashCost int
+	// PushSender is nil if notifications are in-app only.
+	PushSender push.Sender
 }
 
 // App is a wired server.
@@ -64,6 +69,8 @@ func New(ctx context.Context, settings config.Config, deps Dependencies) (*App, 
 	if err != nil {
 		return nil, err
 	}
+	// The runner needs the services as workers, so it cannot be passed to their constructor.
+	services.Notifications.Jobs = jobRunner
 	return &App{Services: services, Router: router, logger: deps.Logger, jobRunner: jobRunner}, nil
 }
 
@@ -74,7 +81,7 @@ func newServices(settings config.Config, deps Dependencies, library *media.Libra
 		JWTSecret: []byte(settings.JWTSecret),
 		HashCost:  deps.PasswordHashCost,
 	}
-	notificationService := &notifications.Service{Store: deps.Store, Clock: deps.Clock}
+	notificationService := &notifications.Service{Store: deps.Store, Clock: deps.Clock, PushSender: deps.PushSender}
 
 	return &api.Server{
 		Logger: deps.Logger,
@@ -85,6 +92,8 @@ func newServices(settings config.Config, deps Dependencies, library *media.Libra
 		},
 		Auth:          authService,
 		Notifications: notificationService,
+		Events:        events.NewHub(deps.Store, deps.Logger),
+		Threads:       &threads.Service{Store: deps.Store, Clock: deps.Clock, Notifications: notificationService},
 		Couples: &couples.Service{
 			Store:         deps.Store,
 			Clock:         deps.Clock,

@@ -29,6 +29,7 @@ func newJobRunner(studio config.Studio, deps Dependencies, services *api.Server)
 	workers := river.NewWorkers()
 	river.AddWorker(workers, river.WorkFunc(services.Auth.RunCleanupJob))
 	river.AddWorker(workers, river.WorkFunc(services.DeliveryLinks.RunExpiryJob))
+	river.AddWorker(workers, river.WorkFunc(services.Notifications.RunPushJob))
 
 	periodicJobs := make([]*river.PeriodicJob, len(scheduledJobs))
 	for index, job := range scheduledJobs {

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync"
 	"time"
 )
 
@@ -17,12 +18,20 @@ const (
 )
 
 // Serve runs the jobs and serves handler, which is a.Router or a wrapper of it. When ctx is
-// cancelled, it stops accepting connections and waits for running requests and jobs.
+// cancelled, it stops accepting connections, closes the event sockets, and waits for running
+// requests and jobs.
 func (a *App) Serve(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	// Cancelling River's start context would abort running jobs instead of awaiting them.
 	if err := a.jobRunner.Start(context.WithoutCancel(ctx)); err != nil {
 		return fmt.Errorf("start job runner: %w", err)
 	}
+
+	// http.Server.Shutdown neither closes WebSockets nor waits for them; the hub does both.
+	hubCtx, stopHub := context.WithCancel(ctx)
+	var hub sync.WaitGroup
+	hub.Go(func() { a.Services.Events.Run(hubCtx) })
+	defer hub.Wait()
+	defer stopHub()
 
 	// Body and response timeouts are set per operation, by the router.
 	server := &http.Server{

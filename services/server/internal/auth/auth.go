@@ -2,6 +2,8 @@
 package auth
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 
 	"duvak/server/internal/clock"
@@ -23,6 +25,10 @@ type Identity struct {
 	AccountID uuid.UUID
 	PhoneE164 string
 	Role      store.Role
+	// StaffName is nil for a couple.
+	StaffName *string
+	// ExpiresAt is the end of the session.
+	ExpiresAt time.Time
 	// Scope holds the caller's couple id, if the caller is a couple.
 	Scope store.Scope
 }

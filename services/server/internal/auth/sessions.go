@@ -15,7 +15,8 @@ import (
 
 const sessionLifetime = 30 * 24 * time.Hour
 
-var errUnauthenticated = apperror.New(apperror.KindUnauthenticated, "unauthenticated",
+// ErrUnauthenticated reports a token without a valid session.
+var ErrUnauthenticated = apperror.New(apperror.KindUnauthenticated, "unauthenticated",
 	"bearer token is missing, invalid, expired or revoked")
 
 // Session is the result of a sign-in.
@@ -34,16 +35,16 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(s.Clock.Now))
 	if err != nil {
-		return Identity{}, errUnauthenticated
+		return Identity{}, ErrUnauthenticated
 	}
 	sessionID, err := uuid.Parse(claims.ID)
 	if err != nil {
-		return Identity{}, errUnauthenticated
+		return Identity{}, ErrUnauthenticated
 	}
 
 	account, err := s.Store.GetAccountBySession(ctx, sessionID, s.Clock.Now())
 	if errors.Is(err, apperror.ErrNotFound) {
-		return Identity{}, errUnauthenticated
+		return Identity{}, ErrUnauthenticated
 	}
 	if err != nil {
 		return Identity{}, err
@@ -53,6 +54,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Identity, err
 		AccountID: account.ID,
 		PhoneE164: account.PhoneE164,
 		Role:      account.Role,
+		StaffName: account.StaffName,
+		ExpiresAt: claims.ExpiresAt.Time,
 		Scope:     store.Scope{CoupleID: account.CoupleID},
 	}, nil
 }

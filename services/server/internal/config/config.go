@@ -31,11 +31,13 @@ type Studio struct {
 
 // Config holds every setting of the serve command.
 type Config struct {
-	Database   Database
-	Studio     Studio
-	MediaDir   string `env:"MEDIA_DIR,notEmpty"`
-	JWTSecret  string `env:"JWT_SECRET,notEmpty"`
-	ListenAddr string `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
+	Database    Database
+	Studio      Studio
+	PushGateway PushGateway
+	SMSGateway  SMSGateway
+	MediaDir    string `env:"MEDIA_DIR,notEmpty"`
+	JWTSecret   string `env:"JWT_SECRET,notEmpty"`
+	ListenAddr  string `env:"LISTEN_ADDR" envDefault:"127.0.0.1:8080"`
 }
 
 // Load parses environment. The error names every missing variable.
@@ -45,7 +47,10 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, err
 	}
 
-	var problems []error
+	problems := []error{
+		config.PushGateway.validate(),
+		validateGateway("SMS_GATEWAY", config.SMSGateway.URL, config.SMSGateway.Timeout),
+	}
 	if len(config.JWTSecret) < minJWTSecretBytes {
 		problems = append(problems, fmt.Errorf("JWT_SECRET has %d bytes; the minimum is %d",
 			len(config.JWTSecret), minJWTSecretBytes))

@@ -12,6 +12,7 @@ import (
 	"duvak/server/internal/auth"
 	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
+	"duvak/server/internal/events"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/phone"
 	"duvak/server/internal/sms"
@@ -72,7 +73,10 @@ func (s *Service) CreateCouple(ctx context.Context, input Input) (Credentials, e
 		if err := tx.InsertCouple(ctx, coupleID, input.toDetails(), now); err != nil {
 			return err
 		}
-		return tx.InsertAccount(ctx, account)
+		if err := tx.InsertAccount(ctx, account); err != nil {
+			return err
+		}
+		return events.PublishForCouple(ctx, tx, coupleID, events.TypeCouple)
 	})
 	if err != nil {
 		return Credentials{}, err

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/auth"
+	"duvak/server/internal/events"
 	"duvak/server/internal/store"
 )
 
@@ -40,7 +41,7 @@ func (s *Service) ResetCredentials(ctx context.Context, coupleID uuid.UUID) (Cre
 	}
 
 	err = s.Store.RunInTransaction(ctx, func(tx *store.Tx) error {
-		if err := tx.UpdateCredentialsSent(ctx, coupleID, false); err != nil {
+		if err := setCredentialsSent(ctx, tx, coupleID, false); err != nil {
 			return err
 		}
 		return s.Auth.ResetPassword(ctx, tx, account, password)
@@ -60,8 +61,11 @@ func (s *Service) sendCredentials(ctx context.Context, account store.Account, pa
 
 	if err := s.MessageSender.Send(ctx, account.PhoneE164, text); err != nil {
 		s.Logger.WarnContext(ctx, "credentials message not sent", "couple_id", coupleID, "error", err)
-	} else if err := s.Store.UpdateCredentialsSent(ctx, coupleID, true); err != nil {
-		return Credentials{}, err
+	} else {
+		err := s.Store.RunInTransaction(ctx, func(tx *store.Tx) error { return setCredentialsSent(ctx, tx, coupleID, true) })
+		if err != nil {
+			return Credentials{}, err
+		}
 	}
 
 	couple, err := s.Store.GetCouple(ctx, coupleID)
@@ -69,6 +73,13 @@ func (s *Service) sendCredentials(ctx context.Context, account store.Account, pa
 		return Credentials{}, err
 	}
 	return Credentials{Couple: couple, Password: password.PlainText, MessageText: text}, nil
+}
+
+func setCredentialsSent(ctx context.Context, tx *store.Tx, coupleID uuid.UUID, isSent bool) error {
+	if err := tx.UpdateCredentialsSent(ctx, coupleID, isSent); err != nil {
+		return err
+	}
+	return events.PublishForCouple(ctx, tx, coupleID, events.TypeCouple)
 }
 
 func formatCredentialsMessage(language, studioName, username, password string) string {

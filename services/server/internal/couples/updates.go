@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/events"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/phone"
 	"duvak/server/internal/store"
@@ -19,6 +20,10 @@ func (s *Service) UpdateCouple(ctx context.Context, coupleID uuid.UUID, input In
 	}
 	return s.changeCouple(ctx, coupleID, func(tx *store.Tx, couple store.Couple) error {
 		if err := tx.UpdateCouple(ctx, coupleID, input.toDetails()); err != nil {
+			return err
+		}
+		// The selection holds the favourite limit.
+		if err := events.PublishForCouple(ctx, tx, coupleID, events.TypeSelection); err != nil {
 			return err
 		}
 		if phoneE164 == couple.PhoneE164 {
@@ -48,6 +53,10 @@ func (s *Service) SetStage(ctx context.Context, coupleID uuid.UUID, stage store.
 		if err := tx.UpdateStage(ctx, coupleID, stage, s.Clock.Now()); err != nil {
 			return err
 		}
+		// The stage determines whether the songs are locked.
+		if err := events.PublishForCouple(ctx, tx, coupleID, events.TypeSongs); err != nil {
+			return err
+		}
 		return s.Notifications.NotifyCouple(ctx, tx, notifications.Event{
 			Type: store.NotificationStageChanged, CoupleID: coupleID, RefID: coupleID,
 		})
@@ -65,6 +74,9 @@ func (s *Service) SetCover(ctx context.Context, coupleID, photoID uuid.UUID) (st
 func (s *Service) changeCouple(ctx context.Context, coupleID uuid.UUID, change func(*store.Tx, store.Couple) error) (store.Couple, error) {
 	return store.ChangeCouple(ctx, s.Store, coupleID, func(tx *store.Tx, couple store.Couple) (store.Couple, error) {
 		if err := change(tx, couple); err != nil {
+			return store.Couple{}, err
+		}
+		if err := events.PublishForCouple(ctx, tx, coupleID, events.TypeCouple); err != nil {
 			return store.Couple{}, err
 		}
 		return tx.GetCouple(ctx, coupleID)

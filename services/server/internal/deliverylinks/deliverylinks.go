@@ -9,6 +9,7 @@ import (
 
 	"duvak/server/internal/apperror"
 	"duvak/server/internal/clock"
+	"duvak/server/internal/events"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/store"
 	"duvak/server/internal/weburl"
@@ -112,7 +113,16 @@ func (s *Service) ExpireLink(ctx context.Context, linkID uuid.UUID) (Link, error
 
 // DeleteLink deletes one link.
 func (s *Service) DeleteLink(ctx context.Context, linkID uuid.UUID) error {
-	return s.Store.DeleteDeliveryLink(ctx, linkID)
+	return s.Store.RunInTransaction(ctx, func(tx *store.Tx) error {
+		record, err := tx.LockDeliveryLink(ctx, linkID)
+		if err != nil {
+			return err
+		}
+		if err := tx.DeleteDeliveryLink(ctx, linkID); err != nil {
+			return err
+		}
+		return publishChange(ctx, tx, record)
+	})
 }
 
 // changeLink locks a link, lets change edit its stored fields, and saves it.
@@ -137,6 +147,9 @@ func (s *Service) saveLink(ctx context.Context, tx *store.Tx, record store.Deliv
 	if err := tx.SaveDeliveryLink(ctx, record); err != nil {
 		return Link{}, err
 	}
+	if err := publishChange(ctx, tx, record); err != nil {
+		return Link{}, err
+	}
 	link := evaluateLink(record, s.getToday())
 	if link.State != StateOpen || previousState == StateOpen {
 		return link, nil
@@ -144,6 +157,12 @@ func (s *Service) saveLink(ctx context.Context, tx *store.Tx, record store.Deliv
 	return link, s.Notifications.NotifyCouple(ctx, tx, notifications.Event{
 		Type: store.NotificationLinksOpen, CoupleID: link.CoupleID, RefID: link.ID,
 	})
+}
+
+// publishChange tells a couple nothing about a hidden link.
+func publishChange(ctx context.Context, tx *store.Tx, record store.DeliveryLink) error {
+	subject := events.Subject{CoupleID: &record.CoupleID, IsStaffOnly: record.PublishedAt == nil}
+	return events.Publish(ctx, tx, subject, events.TypeDeliveryLinks)
 }
 
 func (s *Service) getToday() time.Time {

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/events"
 	"duvak/server/internal/store"
 )
 
@@ -23,35 +24,41 @@ func (s *Service) ListNotes(ctx context.Context) ([]store.GuideNote, error) {
 
 // CreateNote adds a note at the end.
 func (s *Service) CreateNote(ctx context.Context, details store.GuideNoteDetails) (store.GuideNote, error) {
-	return s.Store.InsertGuideNote(ctx, details)
+	return events.ChangeSharedContent(ctx, s.Store, events.TypeGuideNotes, func(tx *store.Tx) (store.GuideNote, error) {
+		return tx.InsertGuideNote(ctx, details)
+	})
 }
 
 // UpdateNote replaces a note's title and text.
 func (s *Service) UpdateNote(ctx context.Context, noteID uuid.UUID, details store.GuideNoteDetails) (store.GuideNote, error) {
-	return s.Store.UpdateGuideNote(ctx, noteID, details)
+	return events.ChangeSharedContent(ctx, s.Store, events.TypeGuideNotes, func(tx *store.Tx) (store.GuideNote, error) {
+		return tx.UpdateGuideNote(ctx, noteID, details)
+	})
 }
 
 // DeleteNote deletes one note.
 func (s *Service) DeleteNote(ctx context.Context, noteID uuid.UUID) error {
-	return s.Store.DeleteGuideNote(ctx, noteID)
+	_, err := events.ChangeSharedContent(ctx, s.Store, events.TypeGuideNotes, func(tx *store.Tx) (struct{}, error) {
+		return struct{}{}, tx.DeleteGuideNote(ctx, noteID)
+	})
+	return err
 }
 
 // ReorderNotes puts the notes in the order of noteIDs and returns them. It returns
 // guide_notes_changed unless noteIDs names every note once.
 func (s *Service) ReorderNotes(ctx context.Context, noteIDs []uuid.UUID) ([]store.GuideNote, error) {
-	err := s.Store.RunInTransaction(ctx, func(tx *store.Tx) error {
+	return events.ChangeSharedContent(ctx, s.Store, events.TypeGuideNotes, func(tx *store.Tx) ([]store.GuideNote, error) {
 		notes, err := tx.LockGuideNotes(ctx)
 		if err != nil {
-			return err
+			return nil, err
 		}
 		isOmitted := func(note store.GuideNote) bool { return !slices.Contains(noteIDs, note.ID) }
 		if len(noteIDs) != len(notes) || slices.ContainsFunc(notes, isOmitted) {
-			return apperror.NewConflict("guide_notes_changed", "noteIds must name each of the %d notes once", len(notes))
+			return nil, apperror.NewConflict("guide_notes_changed", "noteIds must name each of the %d notes once", len(notes))
 		}
-		return tx.UpdateGuideNotePositions(ctx, noteIDs)
+		if err := tx.UpdateGuideNotePositions(ctx, noteIDs); err != nil {
+			return nil, err
+		}
+		return tx.ListGuideNotes(ctx)
 	})
-	if err != nil {
-		return nil, err
-	}
-	return s.ListNotes(ctx)
 }

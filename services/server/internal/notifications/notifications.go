@@ -1,12 +1,15 @@
-// Package notifications records events for couples and staff.
+// Package notifications records events for couples and staff, and pushes them to their phones.
 package notifications
 
 import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
 
 	"duvak/server/internal/clock"
+	"duvak/server/internal/push"
 	"duvak/server/internal/store"
 )
 
@@ -22,6 +25,9 @@ type Event struct {
 type Service struct {
 	Store *store.Store
 	Clock clock.Clock
+	// PushSender is nil if notifications are in-app only.
+	PushSender push.Sender
+	Jobs       *river.Client[pgx.Tx]
 }
 
 // NotifyCouple notifies the couple in the transaction that caused event.
@@ -53,12 +59,19 @@ func (s *Service) ListNotifications(ctx context.Context, accountID uuid.UUID, re
 }
 
 func (s *Service) notifyAccount(ctx context.Context, tx *store.Tx, accountID uuid.UUID, event Event) error {
-	return tx.InsertNotification(ctx, store.Notification{
+	notification := store.Notification{
 		ID:        store.NewID(),
 		AccountID: accountID,
 		CoupleID:  event.CoupleID,
 		Type:      event.Type,
 		RefID:     event.RefID,
 		SentAt:    s.Clock.Now(),
-	})
+	}
+	if err := tx.InsertNotification(ctx, notification); err != nil {
+		return err
+	}
+	if err := s.enqueuePushes(ctx, tx, notification); err != nil {
+		return err
+	}
+	return publishChange(ctx, tx, accountID)
 }

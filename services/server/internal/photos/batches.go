@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/events"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/store"
 )
@@ -25,7 +26,10 @@ func (s *Service) OpenBatch(ctx context.Context, coupleID uuid.UUID) (store.Phot
 			return nil
 		}
 		batch.ID = store.NewID()
-		return tx.InsertPhotoBatch(ctx, batch.ID, coupleID, s.Clock.Now())
+		if err := tx.InsertPhotoBatch(ctx, batch.ID, coupleID, s.Clock.Now()); err != nil {
+			return err
+		}
+		return publishOpenBatchChange(ctx, tx, coupleID)
 	})
 	return batch, err
 }
@@ -42,7 +46,10 @@ func (s *Service) PublishBatch(ctx context.Context, batchID uuid.UUID) (store.Ph
 			return err
 		}
 		if batch.PhotoCount == 0 {
-			return nil
+			return publishOpenBatchChange(ctx, tx, batch.CoupleID)
+		}
+		if err := events.PublishForCouple(ctx, tx, batch.CoupleID, events.TypePhotos, events.TypeCouple); err != nil {
+			return err
 		}
 		return s.Notifications.NotifyCouple(ctx, tx, notifications.Event{
 			Type: store.NotificationPhotosReady, CoupleID: batch.CoupleID, RefID: batch.ID,
@@ -67,14 +74,21 @@ func (s *Service) deleteFromOpenBatch(ctx context.Context, batchID uuid.UUID, de
 		if batch, err = requireOpen(tx.LockPhotoBatch(ctx, batchID)); err != nil {
 			return err
 		}
-		mediaIDs, err = deleteRows(tx)
-		return err
+		if mediaIDs, err = deleteRows(tx); err != nil {
+			return err
+		}
+		return publishOpenBatchChange(ctx, tx, batch.CoupleID)
 	})
 	if err != nil {
 		return err
 	}
 	s.deleteMedia(ctx, batch.CoupleID, mediaIDs...)
 	return nil
+}
+
+// publishOpenBatchChange reaches only staff, who see the open batch as part of the couple.
+func publishOpenBatchChange(ctx context.Context, tx *store.Tx, coupleID uuid.UUID) error {
+	return events.Publish(ctx, tx, events.Subject{CoupleID: &coupleID, IsStaffOnly: true}, events.TypeCouple)
 }
 
 // requireOpen passes on the result of a batch query, with an error if the batch is published.

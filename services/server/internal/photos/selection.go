@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/events"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/store"
 )
@@ -71,6 +72,9 @@ func (s *Service) ReopenSelection(ctx context.Context, coupleID uuid.UUID) (stor
 func (s *Service) changeSelection(ctx context.Context, coupleID uuid.UUID, change func(*store.Tx, store.Couple) error) (store.Selection, error) {
 	return store.ChangeCouple(ctx, s.Store, coupleID, func(tx *store.Tx, couple store.Couple) (store.Selection, error) {
 		if err := change(tx, couple); err != nil {
+			return store.Selection{}, err
+		}
+		if err := events.PublishForCouple(ctx, tx, coupleID, events.TypeSelection, events.TypeCouple); err != nil {
 			return store.Selection{}, err
 		}
 		return tx.GetSelection(ctx, coupleID)

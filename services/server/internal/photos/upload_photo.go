@@ -60,6 +60,9 @@ func (r uploadRequest) insertPhoto(ctx context.Context, upload *media.Upload, re
 		if err := tx.InsertPhoto(ctx, photo, upload.SHA256); err != nil {
 			return err
 		}
+		if err := publishOpenBatchChange(ctx, tx, photo.CoupleID); err != nil {
+			return err
+		}
 		result.Status, result.PhotoID = UploadCreated, photo.ID
 		return nil
 	})

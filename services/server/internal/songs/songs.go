@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/events"
 	"duvak/server/internal/store"
 	"duvak/server/internal/weburl"
 )
@@ -75,6 +76,9 @@ func (s *Service) changeSongs(ctx context.Context, coupleID uuid.UUID, change fu
 	return store.ChangeCouple(ctx, s.Store, coupleID, func(tx *store.Tx, couple store.Couple) (store.Song, error) {
 		if isLocked(couple) {
 			return store.Song{}, apperror.NewConflict("songs_locked", "songs cannot change at stage=%s", couple.Stage)
+		}
+		if err := events.PublishForCouple(ctx, tx, coupleID, events.TypeSongs); err != nil {
+			return store.Song{}, err
 		}
 		return change(tx)
 	})

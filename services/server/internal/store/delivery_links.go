@@ -63,11 +63,13 @@ func (q Queries) DeleteDeliveryLink(ctx context.Context, linkID uuid.UUID) error
 	return wrapError(err, "delete delivery link: link_id=%s", linkID)
 }
 
-// MarkExpiredDeliveryLinks marks the published links whose last valid day is before today.
-func (q Queries) MarkExpiredDeliveryLinks(ctx context.Context, today time.Time) error {
-	_, err := q.db.Exec(ctx, `
+// MarkExpiredDeliveryLinks marks the published links whose last valid day is before today, and
+// returns the couple id of each.
+func (q Queries) MarkExpiredDeliveryLinks(ctx context.Context, today time.Time) ([]uuid.UUID, error) {
+	coupleIDs, err := queryValues[uuid.UUID](ctx, q.db, `
 		UPDATE delivery_links SET is_marked_expired = true
-		WHERE expires_at < $1 AND published_at IS NOT NULL AND NOT is_marked_expired`,
+		WHERE expires_at < $1 AND published_at IS NOT NULL AND NOT is_marked_expired
+		RETURNING couple_id`,
 		today)
-	return wrapError(err, "mark expired delivery links: today=%s", today.Format(time.DateOnly))
+	return coupleIDs, wrapError(err, "mark expired delivery links: today=%s", today.Format(time.DateOnly))
 }

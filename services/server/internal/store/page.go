@@ -4,6 +4,9 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
+	"time"
+
+	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
 )
@@ -18,6 +21,12 @@ type PageRequest struct {
 type Page[T any] struct {
 	Items      []T
 	NextCursor *string
+}
+
+// timeSortKey is the cursor of a list that is ordered by a time and an id. Time is nil at the start.
+type timeSortKey struct {
+	Time *time.Time
+	ID   uuid.UUID
 }
 
 // decodeCursor returns the sort key in cursor, or the zero Key if cursor is empty.
