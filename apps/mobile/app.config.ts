@@ -1,17 +1,26 @@
 // The source of ios/ and android/. After a change, run `npm run native:generate` and commit both.
 import 'tsx/cjs';
 
-import { colors, gradients } from '@duvak/theme';
+import { colors, gradients, tints } from '@duvak/theme';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { permissionTexts } from './plugins/permission-texts';
 import { privacyManifest } from './plugins/privacy-manifest';
+import { SHORTCUT_IDS } from './src/services/device-services';
 
 const APPLICATION_ID = 'com.duvak.app';
 
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
+
+/** The resources that src/services/native/shortcuts-service.ts names. */
+const androidShortcutIcons = Object.fromEntries(
+  SHORTCUT_IDS.map((id) => [
+    `shortcut_${id}`,
+    { foregroundImage: `./assets/shortcut-${id}.png`, backgroundColor: tints.info.background },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: 'Duvak',
@@ -58,6 +67,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: colors.primary, defaultChannel: 'default' },
     ],
+    ['expo-quick-actions', { androidIcons: androidShortcutIcons }],
     ['react-native-localize', { locales: ['en', 'tr'] }],
     './plugins/with-android-light-theme.ts',
     './plugins/with-android-release-signing.ts',

@@ -3,14 +3,16 @@ import type {
   Clipboard,
   Connectivity,
   ExternalLinks,
-  FileTransfer,
-  FileUpload,
   HapticFeedback,
   Haptics,
-  ImagePicker,
-  PickedImage,
+  Shortcut,
+  ShortcutId,
+  Shortcuts,
   TokenStorage,
 } from '../../src/services/device-services';
+import { createBufferedEmitter } from '../../src/utils/buffered-emitter';
+
+export type { StartedUpload } from './fake-media-services';
 
 export class FakeTokenStorage implements TokenStorage {
   token: string | null = null;
@@ -48,9 +50,9 @@ export class FakeClipboard implements Clipboard {
 }
 
 interface OpenedLink {
-  app: 'browser' | 'phone' | 'sms' | 'whatsApp';
+  app: 'browser' | 'phone' | 'settings' | 'sms' | 'whatsApp';
   /** A URL or a phone number. */
-  target: string;
+  target?: string;
   text?: string;
 }
 
@@ -74,6 +76,10 @@ export class FakeExternalLinks implements ExternalLinks {
     return this.recordLink({ app: 'whatsApp', target: phoneE164, text });
   }
 
+  openSettings() {
+    return this.recordLink({ app: 'settings' });
+  }
+
   private recordLink(link: OpenedLink) {
     if (this.isFailing) return Promise.reject(new Error(`no app handles app=${link.app}`));
     this.opened.push(link);
@@ -81,36 +87,9 @@ export class FakeExternalLinks implements ExternalLinks {
   }
 }
 
-export class FakeImagePicker implements ImagePicker {
-  /** The result of the next pick. */
-  images: PickedImage[] = [];
-
-  pickImages() {
-    return Promise.resolve(this.images);
-  }
-}
-
-type UploadResponse = Awaited<ReturnType<FileTransfer['uploadFile']>>;
-
-export interface StartedUpload extends FileUpload {
-  respond: (response: UploadResponse) => void;
-  fail: (error: Error) => void;
-}
-
-/** Each upload stays pending until a test settles it or its signal aborts. */
-export class FakeFileTransfer implements FileTransfer {
-  readonly uploads: StartedUpload[] = [];
-
-  uploadFile(upload: FileUpload) {
-    return new Promise<UploadResponse>((respond, fail) => {
-      upload.signal.addEventListener('abort', () => fail(new Error('upload aborted')));
-      this.uploads.push({ ...upload, respond, fail });
-    });
-  }
-}
-
 export class FakeConnectivity implements Connectivity {
-  private hasNetwork = true;
+  /** Use `setHasNetwork` once the app has started. */
+  hasNetwork = true;
   private readonly listeners = new Set<(hasNetwork: boolean) => void>();
 
   subscribe(listener: (hasNetwork: boolean) => void) {
@@ -122,5 +101,28 @@ export class FakeConnectivity implements Connectivity {
   setHasNetwork(hasNetwork: boolean) {
     this.hasNetwork = hasNetwork;
     this.listeners.forEach((listener) => listener(hasNetwork));
+  }
+}
+
+export class FakeShortcuts implements Shortcuts {
+  items: Shortcut[] = [];
+  private readonly emitter = createBufferedEmitter<ShortcutId>();
+
+  setItems(items: Shortcut[]) {
+    this.items = items;
+    return Promise.resolve();
+  }
+
+  clearItems() {
+    return this.setItems([]);
+  }
+
+  subscribe(listener: (id: ShortcutId) => void) {
+    return this.emitter.subscribe(listener);
+  }
+
+  /** Before the app renders, this is a cold start. */
+  openShortcut(id: ShortcutId) {
+    this.emitter.emit(id);
   }
 }

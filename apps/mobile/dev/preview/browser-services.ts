@@ -1,18 +1,5 @@
-// The fakes that need a browser: they let the preview pick real files and stay signed in.
-import type {
-  DeviceServices,
-  FileTransfer,
-  ImagePicker,
-  TokenStorage,
-} from '../../src/services/device-services';
-
-const TOKEN_KEY = 'fake-keychain-token';
-
-const tokenStorage: TokenStorage = {
-  loadToken: () => Promise.resolve(localStorage.getItem(TOKEN_KEY)),
-  saveToken: (token) => Promise.resolve(localStorage.setItem(TOKEN_KEY, token)),
-  deleteToken: () => Promise.resolve(localStorage.removeItem(TOKEN_KEY)),
-};
+// The fakes that need a browser: they let the preview pick and transfer real files.
+import type { DeviceServices, FileTransfer, ImagePicker } from '../../src/services/device-services';
 
 const imagePicker: ImagePicker = {
   pickImages: ({ isMultiple }) =>
@@ -47,10 +34,20 @@ const fileTransfer: FileTransfer = {
       request.send(body);
     });
   },
+
+  async downloadFile({ url, headers, filename, onProgress, signal }) {
+    const response = await fetch(url, { headers, signal });
+    if (!response.ok) throw new Error(`download failed: url=${url} status=${response.status}`);
+    const objectUrl = URL.createObjectURL(await response.blob());
+    onProgress(1);
+    // The fragment lets a test read the filename from the URI, as on a phone.
+    return `${objectUrl}#/${filename}`;
+  },
+
+  deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri.replace(/#.*/, '')),
 };
 
 export const browserServices = {
   fileTransfer,
   imagePicker,
-  tokenStorage,
 } satisfies Partial<DeviceServices>;

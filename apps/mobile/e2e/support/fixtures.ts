@@ -1,9 +1,11 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
+import type { DeviceState } from '../../dev/preview/device-state';
 import { resources, type Language } from '../../src/i18n/resources';
 import type { ApiClient } from '../../src/services/api-client';
 import { signInToApi, STAFF_LOGIN, type Login } from './api';
+import { createDeviceStorage } from './device';
 import { startServer } from './server';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
@@ -15,13 +17,19 @@ export interface SuiteOptions {
   hasDemoData: boolean;
 }
 
+interface OpenAppOptions {
+  timezoneId?: string;
+  /** The state of the fake device services before the app starts. */
+  device?: DeviceState;
+}
+
 interface Fixtures {
   /** The address of this test's own server and database. */
   serverUrl: string;
   staffApi: ApiClient;
   t: TFunction;
   /** Opens the app on a new phone, with its own storage, and signs in if `login` is given. */
-  openApp: (login?: Login, options?: { timezoneId?: string }) => Promise<Page>;
+  openApp: (login?: Login, options?: OpenAppOptions) => Promise<Page>;
 }
 
 export const test = base.extend<SuiteOptions & Fixtures>({
@@ -49,8 +57,9 @@ export const test = base.extend<SuiteOptions & Fixtures>({
     const pages: Page[] = [];
     const uncaughtErrors: Error[] = [];
 
-    await use(async (login, options) => {
-      const page = await browser.newPage(options);
+    await use(async (login, { device = {}, ...options } = {}) => {
+      const storageState = createDeviceStorage(serverUrl, device);
+      const page = await browser.newPage({ ...options, storageState });
       pages.push(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
       const devTools = await page.context().newCDPSession(page);

@@ -1,5 +1,18 @@
 import type { ComponentType } from 'react';
 
+import type {
+  FileTransfer,
+  ImageCache,
+  ImagePicker,
+  ImageResizer,
+  PhotoLibrary,
+  ShareSheet,
+} from './media-services';
+import type { PushService } from './push-service';
+
+export type * from './media-services';
+export type * from './push-service';
+
 /** Holds the session token in the platform's secure storage. */
 export interface TokenStorage {
   loadToken(): Promise<string | null>;
@@ -19,6 +32,8 @@ export interface ExternalLinks {
   callPhone(phoneE164: string): Promise<void>;
   composeSms(phoneE164: string, text: string): Promise<void>;
   composeWhatsApp(phoneE164: string, text: string): Promise<void>;
+  /** Opens this app's page in the system's Settings. */
+  openSettings(): Promise<void>;
 }
 
 export interface Clipboard {
@@ -42,31 +57,25 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
-export interface PickedImage {
-  /** A local file. The content is never loaded into JavaScript. */
-  uri: string;
-  filename: string;
+export const SHORTCUT_IDS = ['gallery', 'messages', 'shop'] as const;
+
+export type ShortcutId = (typeof SHORTCUT_IDS)[number];
+
+export interface Shortcut {
+  id: ShortcutId;
+  /** Translated. */
+  title: string;
 }
 
-export interface ImagePicker {
-  /** Opens the system picker. Resolves with no images if the user cancels. */
-  pickImages(options: { isMultiple: boolean }): Promise<PickedImage[]>;
-}
-
-export interface FileUpload {
-  url: string;
-  headers: Record<string, string>;
-  /** The name of the multipart part. */
-  fieldName: string;
-  file: PickedImage;
-  /** Receives the sent fraction, from 0 to 1. */
-  onProgress: (fraction: number) => void;
-  signal: AbortSignal;
-}
-
-export interface FileTransfer {
-  /** POSTs one file. Resolves for any HTTP status; rejects on a transport failure or an abort. */
-  uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
+/** The menu that a long press on the app icon opens. Its items outlast the app's process. */
+export interface Shortcuts {
+  setItems(items: Shortcut[]): Promise<void>;
+  clearItems(): Promise<void>;
+  /**
+   * Reports each chosen shortcut once, until the returned function is called. The last one chosen
+   * without a listener, as at a cold start, goes to the next listener.
+   */
+  subscribe(listener: (id: ShortcutId) => void): () => void;
 }
 
 /** Everything that needs native code. The entry point passes the implementations to `App`. */
@@ -77,6 +86,12 @@ export interface DeviceServices {
   externalLinks: ExternalLinks;
   fileTransfer: FileTransfer;
   haptics: Haptics;
+  imageCache: ImageCache;
   imagePicker: ImagePicker;
+  imageResizer: ImageResizer;
+  photoLibrary: PhotoLibrary;
+  push: PushService;
+  shareSheet: ShareSheet;
+  shortcuts: Shortcuts;
   tokenStorage: TokenStorage;
 }

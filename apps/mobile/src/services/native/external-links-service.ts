@@ -9,6 +9,8 @@ async function openUrl(url: string) {
 export const externalLinks: ExternalLinks = {
   openUrl,
 
+  openSettings: () => Linking.openSettings(),
+
   callPhone: (phoneE164) => openUrl(`tel:${phoneE164}`),
 
   composeSms(phoneE164, text) {

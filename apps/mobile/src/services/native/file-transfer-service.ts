@@ -1,22 +1,14 @@
-import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { File, UploadType } from 'expo-file-system';
 
 import type { FileTransfer } from '../device-services';
-
-/**
- * Path separators, what iOS would write unescaped into the part's header, and what expo-file-system
- * leaves unencoded although java.net.URI rejects it.
- */
-const UNSAFE_FILENAME_CHARACTERS = /[/\\"\r\n[\]|^]/g;
+import { createTemporaryPath, deleteTemporaryFile } from './temporary-files';
 
 export const fileTransfer: FileTransfer = {
   async uploadFile({ url, headers, fieldName, file, onProgress, signal }) {
     // The part takes its filename from the file on disk, which the picker names randomly. The
     // picked file is copied rather than moved, because a retry needs it.
-    const directory = new Directory(Paths.cache, 'uploads', randomUUID());
-    directory.create({ intermediates: true });
+    const namedCopy = createTemporaryPath(file.filename);
     try {
-      const namedCopy = new File(directory, file.filename.replace(UNSAFE_FILENAME_CHARACTERS, '_'));
       await new File(file.uri).copy(namedCopy);
       const { status, body } = await namedCopy.upload(url, {
         uploadType: UploadType.MULTIPART,
@@ -31,7 +23,28 @@ export const fileTransfer: FileTransfer = {
       });
       return { status, body };
     } finally {
-      directory.delete();
+      deleteTemporaryFile(namedCopy.uri);
     }
   },
+
+  async downloadFile({ url, headers, filename, onProgress, signal }) {
+    const destination = createTemporaryPath(filename);
+    try {
+      // The library rejects on a status other than 2xx.
+      await File.downloadFileAsync(url, destination, {
+        headers,
+        signal,
+        onProgress: ({ bytesWritten, totalBytes }) => {
+          if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
+        },
+      });
+      return destination.uri;
+    } catch (error) {
+      // Android writes directly to the destination, so it can hold a partial file.
+      deleteTemporaryFile(destination.uri);
+      throw error;
+    }
+  },
+
+  deleteTemporaryFile,
 };

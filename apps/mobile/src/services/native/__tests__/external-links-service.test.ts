@@ -38,3 +38,11 @@ test('rejects when no app handles the URL', async () => {
 
   await expect(externalLinks.composeWhatsApp(PHONE, TEXT)).rejects.toThrow('Unable to open URL');
 });
+
+test("opens the app's page in Settings", async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValueOnce();
+
+  await externalLinks.openSettings();
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});

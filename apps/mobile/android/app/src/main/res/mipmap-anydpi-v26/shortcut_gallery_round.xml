@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+  <adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+      <background android:drawable="@color/shortcut_gallery_background_color"/>
+    <foreground android:drawable="@mipmap/shortcut_gallery_foreground"/>
+  </adaptive-icon>
