@@ -1,8 +1,8 @@
-import type { SignInInput } from '@duvak/api-types';
+import type { PasswordChangeInput, SignInInput } from '@duvak/api-types';
 import { useMutation } from '@tanstack/react-query';
 
 import { readResponse } from '../services/api-client';
-import { useAccountScope } from '../stores/account-scope';
+import { useAccountScope, useApi } from '../stores/account-scope';
 import { useAppScope } from '../stores/app-scope';
 
 export function useSignIn() {
@@ -12,6 +12,14 @@ export function useSignIn() {
       const session = await readResponse(publicApi.POST('/auth/login', { body }));
       await sessionStore.getState().startSession(session);
     },
+  });
+}
+
+/** The server keeps this session and revokes the account's other sessions. */
+export function useChangePassword() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (body: PasswordChangeInput) => readResponse(api.PUT('/auth/password', { body })),
   });
 }
 

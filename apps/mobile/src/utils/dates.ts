@@ -29,6 +29,16 @@ export function parseCalendarDate(calendarDate: string) {
   return moment(calendarDate, CALENDAR_DATE_FORMAT).toDate();
 }
 
+/** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
+export function countDaysBetween(startDate: string, endDate: string) {
+  // UTC days have equal lengths, so the device's daylight saving time has no effect.
+  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+}
+
+export function isInCurrentYear(calendarDate: string) {
+  return moment(calendarDate).isSame(moment(), 'year');
+}
+
 /** Formats a calendar date as that day, or an RFC 3339 instant in the device's time zone. */
 export function formatDate(value: string, format: DateFormat, language: Language) {
   return moment(value).locale(language).format(DATE_FORMATS[format][language]);

@@ -6,9 +6,11 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { AccountCard } from '../../components/settings/AccountCard';
+import { ChangePasswordRow } from '../../components/settings/ChangePasswordRow';
 import { ContactStudioRow } from '../../components/settings/ContactStudioRow';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { SignOutRow } from '../../components/settings/SignOutRow';
+import { WeddingRows } from '../../components/settings/WeddingRows';
 import { useCouple } from '../../hooks/use-couples';
 import { useOwnCoupleId } from '../../stores/account-scope';
 import { formatPartnerNames } from '../../utils/text';
@@ -21,12 +23,15 @@ export function MoreScreen() {
     <Screen header={<TabHeader title={t('common.tabs.more')} />}>
       <ScrollContent>
         <AccountCard name={couple && formatPartnerNames(couple.partnerNames)} />
+        <SectionLabel>{t('settings.wedding')}</SectionLabel>
+        <WeddingRows couple={couple} />
         <SectionLabel>{t('settings.preferences')}</SectionLabel>
         <RowGroup>
           <LanguageRow />
         </RowGroup>
         <SectionLabel>{t('settings.account')}</SectionLabel>
         <RowGroup>
+          <ChangePasswordRow />
           <ContactStudioRow />
           <SignOutRow />
         </RowGroup>

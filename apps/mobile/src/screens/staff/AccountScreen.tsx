@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { AccountCard } from '../../components/settings/AccountCard';
+import { ChangePasswordRow } from '../../components/settings/ChangePasswordRow';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { useAccountScope } from '../../stores/account-scope';
@@ -19,6 +20,7 @@ export function AccountScreen() {
         <AccountCard name={account.staffName} />
         <RowGroup>
           <LanguageRow />
+          <ChangePasswordRow />
           <SignOutRow />
         </RowGroup>
       </ScrollContent>

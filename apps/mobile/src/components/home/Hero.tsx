@@ -1,0 +1,105 @@
+import type { Couple } from '@duvak/api-types';
+import { gradients, radii, spacing, type TextVariant } from '@duvak/theme';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDateFormatter } from '../../hooks/use-date-formatter';
+import { countDaysBetween } from '../../utils/dates';
+import { countCharacters, formatPartnerNames } from '../../utils/text';
+import { Gradient } from '../Gradient';
+import { PhotoImage } from '../PhotoImage';
+import { Text } from '../Text';
+import { Veil } from '../Veil';
+import { HeroTopBar } from './HeroTopBar';
+
+/** Heights below the status bar. */
+const VEIL_HEIGHT = 233;
+const PHOTO_HEIGHT = 253;
+
+interface HeroProps {
+  /** Undefined until it has loaded. */
+  couple: Couple | undefined;
+  /** The studio's current date. Without it there is no countdown. */
+  today: string | undefined;
+}
+
+export function Hero({ couple, today }: HeroProps) {
+  const insets = useSafeAreaInsets();
+  const photo = couple?.coverPhoto;
+  const minHeight = insets.top + (photo ? PHOTO_HEIGHT : VEIL_HEIGHT);
+
+  return (
+    <View style={[styles.hero, { minHeight, paddingTop: insets.top + spacing.sm }]}>
+      {photo ? (
+        <>
+          <PhotoImage
+            path={photo.previewUrl}
+            placeholderColor={photo.placeholder}
+            style={StyleSheet.absoluteFill}
+          />
+          <Gradient direction="vertical" stops={gradients.photoScrim} />
+        </>
+      ) : (
+        <Veil />
+      )}
+      <HeroTopBar />
+      {couple && <HeroCaption couple={couple} today={today} />}
+    </View>
+  );
+}
+
+function getNamesVariant(names: string): TextVariant {
+  const characterCount = countCharacters(names);
+  if (characterCount <= 14) return 'display';
+  return characterCount <= 30 ? 'title' : 'section';
+}
+
+function HeroCaption({ couple, today }: HeroProps & { couple: Couple }) {
+  const { t } = useTranslation();
+  const formatDate = useDateFormatter();
+  const names = formatPartnerNames(couple.partnerNames);
+  const dayCount = today === undefined ? undefined : countDaysBetween(today, couple.weddingDate);
+
+  function formatDateLine() {
+    if (dayCount === undefined || dayCount > 0)
+      return formatDate(couple.weddingDate, 'withWeekday');
+    const date = formatDate(couple.weddingDate, 'long');
+    return dayCount === 0
+      ? t('home.countdown.today', { date })
+      : t('home.countdown.after', { date, count: -dayCount });
+  }
+
+  return (
+    <View style={styles.caption}>
+      <View style={styles.titles}>
+        <Text color="textInverse" role="heading" variant={getNamesVariant(names)}>
+          {names}
+        </Text>
+        <Text color="textInverse">{formatDateLine()}</Text>
+      </View>
+      {dayCount !== undefined && dayCount > 0 && (
+        <View accessible style={styles.countdown}>
+          <Text color="textInverse" variant="display">
+            {dayCount}
+          </Text>
+          <Text color="textInverse">{t('home.countdown.before', { count: dayCount })}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'space-between',
+    gap: spacing.xxl,
+    padding: spacing.gutter,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    overflow: 'hidden',
+  },
+  caption: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  titles: { flex: 1 },
+  countdown: { alignItems: 'flex-end' },
+});
