@@ -1,4 +1,4 @@
-import type { Couple, CoupleInput, CouplePage } from '@duvak/api-types';
+import type { Couple, CoupleInput, CouplePage, CoupleUpdateInput } from '@duvak/api-types';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -9,10 +9,11 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
-import { readResponse } from '../services/api-client';
+import { readResponse, type ApiClient } from '../services/api-client';
 import { useApi } from '../stores/account-scope';
 
 const PAGE_SIZE = 50;
+const MAX_PAGE_SIZE = 1000;
 
 export const coupleKeys = {
   all: ['couples'] as const,
@@ -21,17 +22,21 @@ export const coupleKeys = {
   detail: (coupleId: string) => ['couples', 'detail', coupleId] as const,
 };
 
-/** Keeps the results of the previous `search` until the new ones arrive. */
+/**
+ * Keeps the results of the previous `search` until the new ones arrive. Without a search, the first
+ * page also holds every couple with pending actions.
+ */
 export function useCouples(search: string) {
   const api = useApi();
   return useInfiniteQuery({
     queryKey: coupleKeys.list(search),
     queryFn: async ({ pageParam: cursor, signal }) => {
       const query = { search, cursor, limit: PAGE_SIZE };
-      return {
-        ...(await readResponse(api.GET('/couples', { params: { query }, signal }))),
-        search,
-      };
+      const [page, pendingCouples] = await Promise.all([
+        readResponse(api.GET('/couples', { params: { query }, signal })),
+        cursor || search ? [] : listPendingCouples(api, signal),
+      ]);
+      return { ...page, items: [...pendingCouples, ...page.items], search };
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
@@ -40,9 +45,16 @@ export function useCouples(search: string) {
   });
 }
 
+async function listPendingCouples(api: ApiClient, signal: AbortSignal) {
+  const query = { hasPendingActions: true, limit: MAX_PAGE_SIZE };
+  return (await readResponse(api.GET('/couples', { params: { query }, signal }))).items;
+}
+
 /** `search` is the text that produced `couples`, which lags behind the field while a search loads. */
 function mergePages({ pages }: InfiniteData<CouplePage & { search: string }>) {
-  return { couples: pages.flatMap((page) => page.items), search: pages[0]?.search ?? '' };
+  const couples = pages.flatMap((page) => page.items);
+  const couplesById = new Map(couples.map((couple) => [couple.id, couple]));
+  return { couples: [...couplesById.values()], search: pages[0]?.search ?? '' };
 }
 
 export function useCouple(coupleId: string) {
@@ -68,6 +80,27 @@ export function useCreateCouple() {
   return useMutation({
     mutationFn: (body: CoupleInput) => readResponse(api.POST('/couples', { body })),
     onSuccess: ({ couple }) => cacheChangedCouple(queryClient, couple),
+  });
+}
+
+export function useUpdateCouple(coupleId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: CoupleUpdateInput) =>
+      readResponse(api.PUT('/couples/{coupleId}', { params: { path: { coupleId } }, body })),
+    onSuccess: (couple) => cacheChangedCouple(queryClient, couple),
+  });
+}
+
+export function useSetCover(coupleId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const params = { path: { coupleId } };
+  return useMutation({
+    mutationFn: (photoId: string) =>
+      readResponse(api.PUT('/couples/{coupleId}/cover', { params, body: { photoId } })),
+    onSuccess: (couple) => cacheChangedCouple(queryClient, couple),
   });
 }
 

@@ -16,8 +16,11 @@ export function CoupleBadges({ couple }: { couple: Couple }) {
       {hasUnsentCredentials(couple) && (
         <Badge label={t('couples.credentials.notSent')} tint="error" />
       )}
-      {couple.selectionStatus === 'submitted' && couple.stage !== 'delivered' && (
+      {couple.pendingActions.includes('review_selection') && (
         <Badge label={t('couples.badges.selectionSent')} tint="accent" />
+      )}
+      {couple.pendingActions.includes('review_album_design') && (
+        <Badge label={t('couples.badges.designToAccept')} tint="warning" />
       )}
       {isUploading && <Badge label={t('couples.badges.uploading')} tint="info" />}
       {!isUploading && unpublishedCount > 0 && (

@@ -1,4 +1,4 @@
-import { inputLimits, type CoupleInput } from '@duvak/api-types';
+import { inputLimits, type Couple, type CoupleUpdateInput } from '@duvak/api-types';
 import { spacing } from '@duvak/theme';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Heart from 'lucide-react-native/icons/heart';
@@ -14,6 +14,7 @@ import {
   phoneSchema,
 } from '../../utils/field-schemas';
 import { showSubmitError } from '../../utils/form-errors';
+import { formatPhone } from '../../utils/phone';
 import { Button } from '../Button';
 import { Footer } from '../Footer';
 import { DiscardGuard } from '../form/DiscardGuard';
@@ -40,13 +41,23 @@ export const NEW_COUPLE_VALUES: CoupleFormValues = {
   favouriteLimit: String(limits.favouriteLimit.default),
 };
 
+export function toCoupleFormValues(couple: Couple): CoupleFormValues {
+  const [firstName = '', secondName = ''] = couple.partnerNames;
+  return {
+    partnerNames: [firstName, secondName],
+    phone: formatPhone(couple.phoneE164),
+    weddingDate: couple.weddingDate,
+    favouriteLimit: String(couple.favouriteLimit),
+  };
+}
+
 interface CoupleFormProps {
   initialValues: CoupleFormValues;
   submitLabel: string;
   /** Shown below the submit button. */
   note?: string;
   /** A rejection is shown to the user, and the input is kept. */
-  onSubmit: (input: CoupleInput) => Promise<unknown>;
+  onSubmit: (input: CoupleUpdateInput) => Promise<unknown>;
 }
 
 /** The body and footer of a screen that saves a couple. */
@@ -104,7 +115,7 @@ export function CoupleForm({ initialValues, submitLabel, note, onSubmit }: Coupl
         </View>
       </ScrollContent>
       <Footer note={note}>
-        <Button isLoading={isSubmitting} label={submitLabel} onPress={submitForm} />
+        <Button isLoading={isSubmitting} label={submitLabel} needsConnection onPress={submitForm} />
       </Footer>
       <DiscardGuard hasUnsavedInput={isDirty} isSaving={isSubmitting} />
     </>

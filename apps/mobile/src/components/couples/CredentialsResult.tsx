@@ -88,6 +88,7 @@ function NotSentCard({ result, onResend }: CredentialsResultProps) {
         isCompact
         isLoading={resetCredentials.isPending}
         label={t('couples.credentials.resend')}
+        needsConnection
         onPress={() =>
           resetCredentials.mutate(undefined, { onSuccess: showResult, onError: showErrorToast })
         }

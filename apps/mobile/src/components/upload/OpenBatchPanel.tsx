@@ -27,7 +27,7 @@ export function OpenBatchPanel({ couple, upload }: UploadPanelProps) {
   // The cached couple lags behind this phone's uploads until it is fetched again.
   const photoCount = Math.max(couple.openBatch?.photoCount ?? 0, countByStatus(files).created);
   const canRetry = files.some(isRetryable);
-  const choiceProps = { isCompact: true, style: styles.choice };
+  const choiceProps = { isCompact: true, needsConnection: true, style: styles.choice };
 
   function confirmDiscard() {
     setIsDiscardOpen(false);
@@ -88,6 +88,7 @@ export function OpenBatchPanel({ couple, upload }: UploadPanelProps) {
         isDestructive
         isOpen={isDiscardOpen}
         message={t('upload.discard.message', { count: photoCount })}
+        needsConnection
         onClose={() => setIsDiscardOpen(false)}
         onConfirm={confirmDiscard}
         title={t('upload.discard.title')}

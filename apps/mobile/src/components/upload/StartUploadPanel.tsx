@@ -36,6 +36,7 @@ export function StartUploadPanel({ couple, upload }: UploadPanelProps) {
         isCompact
         isLoading={upload.activity === 'picking'}
         label={t('upload.actions.start')}
+        needsConnection
         onPress={() => void addPhotos(couple.id)}
         variant={couple.photoCount === 0 ? 'primary' : 'secondary'}
       />

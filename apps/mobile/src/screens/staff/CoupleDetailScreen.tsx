@@ -1,4 +1,5 @@
 import { CoupleHeader } from '../../components/couples/CoupleHeader';
+import { CoverRow } from '../../components/couples/CoverRow';
 import { CredentialsRow } from '../../components/couples/CredentialsRow';
 import { PhotosRow } from '../../components/couples/PhotosRow';
 import { StageCard } from '../../components/couples/StageCard';
@@ -24,6 +25,7 @@ export function CoupleDetailScreen({ route }: ScreenProps<'CoupleDetail'>) {
             <UploadCard couple={couple} />
             <RowGroup>
               <PhotosRow couple={couple} />
+              {couple.coverPhoto && <CoverRow coupleId={couple.id} photo={couple.coverPhoto} />}
               <CredentialsRow couple={couple} />
             </RowGroup>
           </ScrollContent>

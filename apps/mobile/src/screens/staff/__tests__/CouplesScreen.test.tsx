@@ -66,7 +66,8 @@ describe('the list', () => {
   });
 
   it.each<[string, Partial<Couple>]>([
-    ['Selection sent', { selectionStatus: 'submitted' }],
+    ['Selection sent', { pendingActions: ['review_selection'] }],
+    ['Design to accept', { pendingActions: ['review_album_design'] }],
     ['Message not sent', { credentialsDeliveryStatus: 'failed', hasSignedIn: false }],
     ['12 unpublished', { openBatch: { id: 'batch-1', photoCount: 12 } }],
   ])('shows the badge "%s"', async (label, overrides) => {
@@ -84,6 +85,36 @@ describe('the list', () => {
   });
 });
 
+describe('"Waiting for you"', () => {
+  const waitingIsil: Couple = { ...ISIL, pendingActions: ['review_album_design'] };
+
+  async function listSectionsAndNames() {
+    const texts = await screen.findAllByText(/Waiting for you|All couples| & /);
+    return texts.map((text) => text.children[0]);
+  }
+
+  it('includes a couple that is beyond the loaded pages', async () => {
+    await renderCouples(({ url }: RecordedRequest) =>
+      createPage(url.searchParams.has('hasPendingActions') ? [waitingIsil] : [ELIF]),
+    );
+
+    const expected = ['Waiting for you', 'Işıl & Can', 'All couples', 'Elif & Mert'];
+    expect(await listSectionsAndNames()).toEqual(expected);
+  });
+
+  it('lists a waiting couple once', async () => {
+    await renderCouples(createPage([waitingIsil]));
+
+    expect(await listSectionsAndNames()).toEqual(['Waiting for you', 'Işıl & Can']);
+  });
+
+  it('is absent while nobody waits', async () => {
+    await renderCouples(createPage([ELIF]));
+
+    expect(await listSectionsAndNames()).toEqual(['Elif & Mert']);
+  });
+});
+
 describe('searching', () => {
   it('shows the couples that the server matches', async () => {
     const { api } = await renderCouples(createSearchHandler(createPage([ISIL])));
@@ -97,7 +128,7 @@ describe('searching', () => {
     const { api } = await renderCouples(createSearchHandler(new Promise(() => {})));
     await screen.findByText('Elif & Mert');
     await enterText(SEARCH_LABEL, 'isil');
-    await waitFor(() => expect(api.listRequests('GET /couples')).toHaveLength(2));
+    await waitFor(() => expect(api.listRequests('GET /couples')).toHaveLength(3));
 
     expect(screen.getByText('Elif & Mert')).toBeOnTheScreen();
   });
