@@ -3,7 +3,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import { createNetworkError, createResponseError } from './api-error';
 
-const REQUEST_TIMEOUT_MS = 20_000;
+export const REQUEST_TIMEOUT_MS = 20_000;
 
 export type ApiClient = Client<paths>;
 
@@ -54,14 +54,32 @@ export function checkServerHealth(client: ApiClient) {
   );
 }
 
+/** Resolves with a response whose body has been received, so that the timeout covers the body. */
 async function fetchWithTimeout(request: Request) {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   const timeout = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   request.signal.addEventListener('abort', abortRequest);
   try {
-    return await fetch(request, { signal: controller.signal });
+    // On Android, `text()` of Expo's fetch never settles after an abort or a lost connection.
+    return await Promise.race([
+      fetchBufferedResponse(request, controller.signal),
+      rejectOnAbort(controller.signal),
+    ]);
   } finally {
     clearTimeout(timeout);
   }
+}
+
+async function fetchBufferedResponse(request: Request, signal: AbortSignal) {
+  const response = await fetch(request, { signal });
+  const body = await response.text();
+  // The constructor requires a null body for status 204.
+  return new Response(body || null, { status: response.status, headers: response.headers });
+}
+
+function rejectOnAbort(signal: AbortSignal) {
+  return new Promise<never>((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(createNetworkError()));
+  });
 }
