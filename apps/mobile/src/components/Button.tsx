@@ -30,7 +30,18 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+type BaseButtonProps = Omit<ButtonProps, 'needsConnection'> & { isWaitingForConnection?: boolean };
+
+/** Without `needsConnection` it reads no context, so it also renders outside the app's providers. */
+export function Button({ needsConnection, ...props }: ButtonProps) {
+  return needsConnection ? <ConnectedButton {...props} /> : <BaseButton {...props} />;
+}
+
+function ConnectedButton(props: BaseButtonProps) {
+  return <BaseButton {...props} isWaitingForConnection={useIsOffline()} />;
+}
+
+function BaseButton({
   label,
   onPress,
   variant = 'primary',
@@ -38,11 +49,10 @@ export function Button({
   isCompact,
   isDisabled: isDisabledByCaller,
   isLoading,
-  needsConnection,
+  isWaitingForConnection,
   style,
-}: ButtonProps) {
+}: BaseButtonProps) {
   const { t } = useTranslation();
-  const isWaitingForConnection = useIsOffline() && needsConnection;
   const isDisabled = isDisabledByCaller || isWaitingForConnection;
   const variantColors = VARIANT_COLORS[variant];
   const isFilled = variantColors.background !== 'transparent';
