@@ -69,6 +69,7 @@ export function FavouritesCard({ couple }: { couple: Couple }) {
         isLoading={reopening.isPending}
         isOpen={isConfirming}
         message={t('gallery.reopen.message', { names: formatPartnerNames(couple.partnerNames) })}
+        needsConnection
         onClose={() => setIsConfirming(false)}
         onConfirm={reopenSelection}
         title={t('gallery.reopen.title')}

@@ -71,6 +71,7 @@ export function SubmitSelectionFooter({
         isLoading={submission.isPending}
         isOpen={isConfirming}
         message={t('gallery.confirm.message')}
+        needsConnection
         onClose={() => setIsConfirming(false)}
         onConfirm={() => void submitSelection()}
         title={t('gallery.confirm.title', { count: reviewedIds.size })}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { failNetwork } from '../../../../dev/testing/fake-api';
 import { FakeGallery } from '../../../../dev/testing/fake-gallery';
@@ -91,4 +91,14 @@ it('keeps the review and names the cause if the submission fails', async () => {
 
   expect(await screen.findByText(/can’t reach the studio/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Send to studio')).toBeEnabled();
+});
+
+it('disables the confirmation while offline', async () => {
+  const { services } = await renderGallery(new FakeGallery(5, { favouritePhotoIds: ['photo-2'] }));
+  await pressControl('Send selection');
+  await pressControl('Send to studio');
+
+  act(() => services.connectivity.setHasNetwork(false));
+
+  expect(await screen.findByRole('button', { name: /Send and lock/ })).toBeDisabled();
 });
