@@ -1,6 +1,14 @@
+import type { Route } from '@playwright/test';
+
 import { getDemoCoupleLogin, STAFF_LOGIN } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
+
+const PHOTO_LIST_URL = '**/couples/*/photos?*';
+
+function failRequest(route: Route) {
+  return route.fulfill({ status: 503 });
+}
 
 test('gallery, viewer and selection', async ({ openApp, t }) => {
   const page = await openApp(getDemoCoupleLogin(1));
@@ -40,6 +48,19 @@ test('empty galleries', async ({ openApp, t }) => {
   await withoutFavourites.getByRole('tab', { name: t('common.tabs.gallery') }).click();
   await withoutFavourites.getByRole('radio', { name: t('gallery.favourites') }).click();
   await captureScreen(withoutFavourites, 'gallery-no-favourites');
+});
+
+test('loading and failed gallery', async ({ openApp, t }) => {
+  const page = await openApp(getDemoCoupleLogin(1));
+  const pendingRoutes: Route[] = [];
+  await page.route(PHOTO_LIST_URL, (route) => void pendingRoutes.push(route));
+  await page.getByRole('tab', { name: t('common.tabs.gallery') }).click();
+  await captureScreen(page, 'gallery-loading');
+
+  await page.route(PHOTO_LIST_URL, failRequest);
+  await Promise.all(pendingRoutes.map(failRequest));
+  await page.getByRole('button', { name: t('common.actions.retry') }).waitFor();
+  await captureScreen(page, 'gallery-error');
 });
 
 test('favourites for staff', async ({ openApp, t }) => {

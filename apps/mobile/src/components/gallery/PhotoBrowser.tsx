@@ -34,7 +34,7 @@ export function PhotoBrowser({ gallery, initialFilter }: PhotoBrowserProps) {
   const { t } = useTranslation();
   const { role } = useAccountScope().account;
   return (
-    <QueryView query={gallery} skeleton={<GallerySkeleton />}>
+    <QueryView query={gallery} skeleton={<GallerySkeleton hasFilters />}>
       {(photos) =>
         photos.length > 0 ? (
           <FilteredPhotos gallery={gallery} initialFilter={initialFilter} photos={photos} />
