@@ -1,4 +1,8 @@
+import process from 'node:process';
 import preset from 'jest-expo/jest-preset.js';
+
+// In UTC, a calendar date that passes through UTC would go unnoticed. Workers inherit the variable.
+process.env.TZ = 'Europe/Istanbul';
 
 const ES_MODULE_PACKAGES = ['lucide-react-native', '@shopify/flash-list', '@hookform'];
 
