@@ -1,12 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
+import { ContentScreen } from '../screens/staff/content/ContentScreen';
 import { CouplesScreen } from '../screens/staff/CouplesScreen';
 import { createTabOptions, renderTabBar } from './tab-options';
 
 export type StaffTabParamList = {
   Couples: undefined;
+  Content: undefined;
 };
 
 const Tabs = createBottomTabNavigator<StaffTabParamList>();
@@ -19,6 +22,11 @@ export function StaffTabs() {
         component={CouplesScreen}
         name="Couples"
         options={createTabOptions(t('common.tabs.couples'), Users)}
+      />
+      <Tabs.Screen
+        component={ContentScreen}
+        name="Content"
+        options={createTabOptions(t('common.tabs.content'), BookOpen)}
       />
     </Tabs.Navigator>
   );

@@ -1,5 +1,24 @@
+import type { AlbumOption, AlbumOptionKind, GuideNote } from '@duvak/api-types';
+
+import { AlbumOptionEditorScreen } from '../../screens/staff/content/AlbumOptionEditorScreen';
+import { AlbumOptionsScreen } from '../../screens/staff/content/AlbumOptionsScreen';
+import { GuideNoteEditorScreen } from '../../screens/staff/content/GuideNoteEditorScreen';
+import { GuideNotesScreen } from '../../screens/staff/content/GuideNotesScreen';
 import { Stack } from '../stack';
 
-export type ContentParamList = Record<never, never>;
+/** An editor starts from the given record, and creates one if none is given. */
+export type ContentParamList = {
+  GuideNotes: undefined;
+  GuideNoteEditor: { note?: GuideNote };
+  AlbumOptions: undefined;
+  AlbumOptionEditor: { kind: AlbumOptionKind; option?: AlbumOption };
+};
 
-export const contentScreens = <Stack.Group>{null}</Stack.Group>;
+export const contentScreens = (
+  <Stack.Group>
+    <Stack.Screen component={GuideNotesScreen} name="GuideNotes" />
+    <Stack.Screen component={GuideNoteEditorScreen} name="GuideNoteEditor" />
+    <Stack.Screen component={AlbumOptionsScreen} name="AlbumOptions" />
+    <Stack.Screen component={AlbumOptionEditorScreen} name="AlbumOptionEditor" />
+  </Stack.Group>
+);

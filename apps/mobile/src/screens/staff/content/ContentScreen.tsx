@@ -1,0 +1,53 @@
+import { albumOptionKindValues } from '@duvak/api-types';
+import { useNavigation } from '@react-navigation/native';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '../../../components/Header';
+import { RowGroup } from '../../../components/RowGroup';
+import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
+import { SummaryRow } from '../../../components/SummaryRow';
+import { useAlbumOptions } from '../../../hooks/use-album';
+import { useGuideNotes } from '../../../hooks/use-guide-notes';
+
+export function ContentScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const notesQuery = useGuideNotes();
+  const optionsQuery = useAlbumOptions();
+
+  return (
+    <Screen
+      header={<TabHeader subtitle={t('content.subtitle')} title={t('common.tabs.content')} />}
+    >
+      <ScrollContent refreshQueries={[notesQuery, optionsQuery]}>
+        <RowGroup>
+          <SummaryRow
+            icon={NotebookText}
+            onPress={() => navigation.navigate('GuideNotes')}
+            query={notesQuery}
+            summarize={(notes) => t('content.guide.count', { count: notes.length })}
+            title={t('content.guide.title')}
+          />
+          <SummaryRow
+            icon={SwatchBook}
+            onPress={() => navigation.navigate('AlbumOptions')}
+            query={optionsQuery}
+            summarize={(options) =>
+              albumOptionKindValues
+                .map((kind) => {
+                  const offered = options.filter((option) => option.active && option.kind === kind);
+                  return t(`content.options.${kind}.count`, { count: offered.length });
+                })
+                .join(', ')
+            }
+            tint="accent"
+            title={t('content.options.title')}
+          />
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}
