@@ -115,7 +115,7 @@ export function useResetCredentials(coupleId: string) {
   });
 }
 
-function cacheChangedCouple(queryClient: QueryClient, couple: Couple) {
+export function cacheChangedCouple(queryClient: QueryClient, couple: Couple) {
   queryClient.setQueryData(coupleKeys.detail(couple.id), couple);
   void queryClient.invalidateQueries({ queryKey: coupleKeys.lists });
 }

@@ -1,10 +1,8 @@
 import { inputLimits, type Couple, type CoupleUpdateInput } from '@duvak/api-types';
-import { spacing } from '@duvak/theme';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Heart from 'lucide-react-native/icons/heart';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import {
@@ -15,13 +13,10 @@ import {
 } from '../../utils/field-schemas';
 import { showSubmitError } from '../../utils/form-errors';
 import { formatPhone } from '../../utils/phone';
-import { Button } from '../Button';
-import { Footer } from '../Footer';
-import { DiscardGuard } from '../form/DiscardGuard';
+import { FormBody } from '../form/FormBody';
 import { FormDateField } from '../form/FormDateField';
 import { FormPhoneField } from '../form/FormPhoneField';
 import { FormTextField } from '../form/FormTextField';
-import { ScrollContent } from '../ScrollContent';
 
 const limits = inputLimits.CoupleInput;
 const nameSchema = createTextSchema(limits.partnerNames.items);
@@ -75,53 +70,43 @@ export function CoupleForm({ initialValues, submitLabel, note, onSubmit }: Coupl
   }
 
   return (
-    <>
-      <ScrollContent hasFooter>
-        <View style={styles.fields}>
-          <FormTextField
-            {...nameProps}
-            enterKeyHint="next"
-            label={t('couples.form.firstPartner')}
-            name="partnerNames.0"
-            onSubmitEditing={() => setFocus('partnerNames.1')}
-          />
-          <FormTextField
-            {...nameProps}
-            enterKeyHint="next"
-            label={t('couples.form.secondPartner')}
-            name="partnerNames.1"
-            onSubmitEditing={() => setFocus('phone')}
-          />
-          <FormPhoneField
-            autoComplete="off"
-            control={control}
-            hint={t('couples.form.phoneHint')}
-            label={t('couples.form.phone')}
-            name="phone"
-          />
-          <FormDateField
-            control={control}
-            label={t('couples.form.weddingDate')}
-            name="weddingDate"
-          />
-          <FormTextField
-            control={control}
-            hint={t('couples.form.favouriteLimitHint')}
-            icon={Heart}
-            inputMode="numeric"
-            label={t('couples.form.favouriteLimit')}
-            name="favouriteLimit"
-          />
-        </View>
-      </ScrollContent>
-      <Footer note={note}>
-        <Button isLoading={isSubmitting} label={submitLabel} needsConnection onPress={submitForm} />
-      </Footer>
-      <DiscardGuard hasUnsavedInput={isDirty} isSaving={isSubmitting} />
-    </>
+    <FormBody
+      hasUnsavedInput={isDirty}
+      isSubmitting={isSubmitting}
+      note={note}
+      onSubmit={submitForm}
+      submitLabel={submitLabel}
+    >
+      <FormTextField
+        {...nameProps}
+        enterKeyHint="next"
+        label={t('couples.form.firstPartner')}
+        name="partnerNames.0"
+        onSubmitEditing={() => setFocus('partnerNames.1')}
+      />
+      <FormTextField
+        {...nameProps}
+        enterKeyHint="next"
+        label={t('couples.form.secondPartner')}
+        name="partnerNames.1"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <FormPhoneField
+        autoComplete="off"
+        control={control}
+        hint={t('couples.form.phoneHint')}
+        label={t('couples.form.phone')}
+        name="phone"
+      />
+      <FormDateField control={control} label={t('couples.form.weddingDate')} name="weddingDate" />
+      <FormTextField
+        control={control}
+        hint={t('couples.form.favouriteLimitHint')}
+        icon={Heart}
+        inputMode="numeric"
+        label={t('couples.form.favouriteLimit')}
+        name="favouriteLimit"
+      />
+    </FormBody>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.lg, paddingTop: spacing.xs },
-});
