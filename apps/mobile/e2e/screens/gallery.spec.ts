@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { getDemoCoupleLogin, STAFF_LOGIN } from '../support/api';
 import { captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
+import { submitSignIn, test } from '../support/fixtures';
 
 const PHOTO_LIST_URL = '**/couples/*/photos?*';
 
@@ -51,9 +51,10 @@ test('empty galleries', async ({ openApp, t }) => {
 });
 
 test('loading and failed gallery', async ({ openApp, t }) => {
-  const page = await openApp(getDemoCoupleLogin(1));
+  const page = await openApp();
   const pendingRoutes: Route[] = [];
   await page.route(PHOTO_LIST_URL, (route) => void pendingRoutes.push(route));
+  await submitSignIn(page, t, getDemoCoupleLogin(1));
   await page.getByRole('tab', { name: t('common.tabs.gallery') }).click();
   await captureScreen(page, 'gallery-loading');
 
