@@ -21,20 +21,22 @@ type demoCouple struct {
 	stage     store.Stage
 	songCount int
 	// design is nil for a couple without an album design.
-	design *demoDesign
-	links  []demoLink
+	design  *demoDesign
+	links   []demoLink
+	threads []demoThread
 }
 
 var demoCouples = []demoCouple{
 	{
 		partnerNames: []string{"Elif", "Mert"}, phone: "0555 000 00 01", weddingDayOffset: -24, favouriteLimit: 20,
 		stage: store.StageSelection, songCount: 3, links: []demoLink{previewLink, clipLink, photosLink},
+		threads: []demoThread{previewsThread, coverThread, retouchThread},
 		design:  &demoDesign{"Linen", "Forest", store.AlbumDesignDraft},
 		gallery: &demoGallery{maxPhotoCount: photos.MaxPhotosPerCouple, favouriteInterval: 3, maxFavouriteCount: 12},
 	},
 	{
 		partnerNames: []string{"Işıl", "Can"}, phone: "0555 000 00 02", weddingDayOffset: -58, favouriteLimit: 12,
-		stage: store.StageAlbumProduction, songCount: 2,
+		stage: store.StageAlbumProduction, songCount: 2, threads: []demoThread{firstPageThread},
 		design: &demoDesign{"Velvet", "Burgundy", store.AlbumDesignSubmitted},
 		gallery: &demoGallery{
 			startFraction: 0.35, maxPhotoCount: 16, favouriteInterval: 2, maxFavouriteCount: 12, isSubmitted: true,
@@ -42,7 +44,7 @@ var demoCouples = []demoCouple{
 	},
 	{
 		partnerNames: []string{"Zeynep", "Emre"}, phone: "0555 000 00 03", weddingDayOffset: -10, favouriteLimit: 80,
-		stage: store.StageEditing, songCount: 2,
+		stage: store.StageEditing, songCount: 2, threads: []demoThread{filmThread},
 		gallery: &demoGallery{startFraction: 0.65, maxPhotoCount: 6},
 	},
 	{
@@ -90,9 +92,13 @@ func (s *seeder) seedCouple(ctx context.Context, demo demoCouple) error {
 	if err != nil {
 		return err
 	}
-	err = s.seedJourney(ctx, credentials.Couple.ID, weddingDate, demo)
-	if err != nil || demo.gallery == nil {
+	if err := s.seedJourney(ctx, credentials.Couple.ID, weddingDate, demo); err != nil {
 		return err
 	}
-	return s.seedGallery(ctx, credentials.Couple.ID, weddingDate, *demo.gallery)
+	if demo.gallery != nil {
+		if err := s.seedGallery(ctx, credentials.Couple.ID, weddingDate, *demo.gallery); err != nil {
+			return err
+		}
+	}
+	return s.seedConversations(ctx, credentials.Couple.ID, demo.threads)
 }

@@ -20,6 +20,7 @@ import (
 
 const (
 	staffPhone = "0555 000 00 00"
+	staffName  = "Lale Aydın"
 	// loginPassword is the password of every seeded account.
 	loginPassword = "duvak-demo"
 )
@@ -60,7 +61,7 @@ func Run(ctx context.Context, settings config.Config, deps app.Dependencies, opt
 	if err != nil {
 		return err
 	}
-	if err := server.Services.Auth.CreateStaff(ctx, staffPhone, "Lale Aydın", password); err != nil {
+	if err := server.Services.Auth.CreateStaff(ctx, staffPhone, staffName, password); err != nil {
 		return err
 	}
 	if options.IsEmpty {

@@ -111,3 +111,20 @@ func TestUnknownSeedLanguageIsAnError(t *testing.T) {
 
 	assert.ErrorContains(t, err, "DEV_SEED_LANGUAGE=de")
 }
+
+func TestSeedHasAThreadInEachStatusAndOneUnreadReply(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	couples, err := runQuickSeed(t, server, "")
+	require.NoError(t, err)
+	client := server.SignIn(couples["Elif"].PhoneE164, "duvak-demo")
+
+	var statuses []openapi.ThreadStatus
+	response := client.Get("/couples/" + couples["Elif"].ID.String() + "/threads")
+	for _, thread := range apitest.Decode[openapi.ThreadPage](response, http.StatusOK).Items {
+		statuses = append(statuses, thread.Status)
+	}
+	assert.Equal(t, []openapi.ThreadStatus{"answered", "open", "closed"}, statuses)
+	assert.Equal(t, openapi.Badges{UnreadNotificationCount: 1, UnreadReplyCount: 1},
+		apitest.Decode[openapi.Badges](client.Get("/badges"), http.StatusOK))
+}
