@@ -108,3 +108,13 @@ func TestStaffResetRefusesACoupleAccount(t *testing.T) {
 
 	assert.ErrorContains(t, err, "no staff account")
 }
+
+func TestStaffDisableClosesTheAccountsSocket(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	socket := server.StartInstance().Connect(server.Staff)
+
+	runStaffCommand(t, server, "disable", "--phone", apitest.StaffPhone)
+
+	socket.RequireClose(4401)
+}

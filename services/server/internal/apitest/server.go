@@ -31,13 +31,15 @@ const (
 // StartTime is the initial value of Server.Clock.
 var StartTime = time.Date(2027, time.June, 1, 9, 0, 0, 0, time.UTC)
 
-// Server is a running API with one signed-in staff account. It does not run jobs.
+// Server is a running API with one signed-in staff account. Jobs and event sockets need
+// StartInstance.
 type Server struct {
 	App       *app.App
 	Settings  config.Config
 	Store     *store.Store
 	Clock     *fakes.Clock
 	Messages  *fakes.MessageSender
+	Pushes    *fakes.PushSender
 	URL       string
 	Anonymous *Client
 	Staff     *Client
@@ -74,16 +76,10 @@ func StartServer(t testing.TB) *Server {
 		Store:    testdb.OpenStore(t, settings.Database.URL),
 		Clock:    fakes.NewClock(StartTime),
 		Messages: &fakes.MessageSender{},
+		Pushes:   &fakes.PushSender{},
 		t:        t,
 	}
-	s.App, err = app.New(t.Context(), settings, app.Dependencies{
-		Store:            s.Store,
-		Logger:           slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Clock:            s.Clock,
-		MessageSender:    s.Messages,
-		PasswordHashCost: bcrypt.MinCost,
-	})
-	require.NoError(t, err)
+	s.App = s.newApp()
 
 	httpServer := httptest.NewServer(s.App.Router)
 	t.Cleanup(httpServer.Close)
@@ -95,6 +91,20 @@ func StartServer(t testing.TB) *Server {
 	require.NoError(t, s.App.Services.Auth.CreateStaff(t.Context(), StaffPhone, "Test Staff", password))
 	s.Staff = s.SignIn(StaffPhone, StaffPassword)
 	return s
+}
+
+func (s *Server) newApp() *app.App {
+	s.t.Helper()
+	wired, err := app.New(s.t.Context(), s.Settings, app.Dependencies{
+		Store:            s.Store,
+		Logger:           slog.New(slog.NewTextHandler(s.t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Clock:            s.Clock,
+		MessageSender:    s.Messages,
+		PushSender:       s.Pushes,
+		PasswordHashCost: bcrypt.MinCost,
+	})
+	require.NoError(s.t, err)
+	return wired
 }
 
 // NewClient returns a client that sends token, or no Authorization header if token is empty.
