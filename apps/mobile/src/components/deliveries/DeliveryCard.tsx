@@ -20,12 +20,10 @@ const KIND_ICONS = { photos: Download, film: Play, clip: Play };
 interface DeliveryCardProps {
   link: DeliveryLink;
   photo: PhotoSummary | undefined;
-  /** The studio's current date, if it has loaded. */
-  today: string | undefined;
 }
 
 /** An open link is a button that opens the browser. An expired one is not a button. */
-export function DeliveryCard({ link, photo, today }: DeliveryCardProps) {
+export function DeliveryCard({ link, photo }: DeliveryCardProps) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
   const openExternal = useExternalLinks();
@@ -33,13 +31,9 @@ export function DeliveryCard({ link, photo, today }: DeliveryCardProps) {
   const url = link.state === 'open' ? link.url : undefined;
 
   function describeExpiry() {
-    if (!expiresAt) return t(url ? 'deliveries.noExpiry' : 'deliveries.closed');
+    if (!expiresAt) return t('deliveries.noExpiry');
     const date = formatDate(expiresAt, 'long');
-    if (url) return t('deliveries.availableUntil', { date });
-    // Staff can expire a link before its date.
-    return today && expiresAt < today
-      ? t('deliveries.expiredOn', { date })
-      : t('deliveries.closed');
+    return t(url ? 'deliveries.availableUntil' : 'deliveries.expiredOn', { date });
   }
 
   return (

@@ -9,7 +9,6 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useDeliveryArt, useDeliveryLinks } from '../../hooks/use-delivery-links';
-import { useStudio } from '../../hooks/use-studio';
 import { useOwnCoupleId } from '../../stores/account-scope';
 import { selectLinkPhotos, sortOpenLinksFirst } from '../../utils/deliveries';
 
@@ -17,7 +16,6 @@ export function DeliveriesScreen() {
   const { t } = useTranslation();
   const coupleId = useOwnCoupleId();
   const linksQuery = useDeliveryLinks(coupleId);
-  const today = useStudio().data?.today;
   const photos = selectLinkPhotos(
     useDeliveryArt(coupleId).data ?? [],
     linksQuery.data?.length ?? 0,
@@ -37,7 +35,7 @@ export function DeliveriesScreen() {
               />
             )}
             {sortOpenLinksFirst(links).map((link, index) => (
-              <DeliveryCard key={link.id} link={link} photo={photos[index]} today={today} />
+              <DeliveryCard key={link.id} link={link} photo={photos[index]} />
             ))}
             {links.some(({ state }) => state === 'expired') && <RequestLinkButton />}
           </ScrollContent>
