@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { readResponse } from '../../src/services/api-client';
+import { toCalendarDate } from '../../src/utils/dates';
 import { createCouple, getDemoCoupleLogin } from '../support/api';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
-import { openMoreEntry } from '../support/journey';
+import { openMoreEntry, publishLink } from '../support/journey';
 
 const MARKDOWN_SAMPLE = `## Timetable
 
@@ -57,11 +58,23 @@ test('during the selection', async ({ openApp, t }) => {
   await captureScreen(page, 'album-design-long-text');
 });
 
-test('after the delivery', async ({ openApp, t }) => {
+test('after the delivery', async ({ openApp, staffApi, t }) => {
+  const query = { search: getDemoCoupleLogin(7).phone };
+  const { items } = await readResponse(staffApi.GET('/couples', { params: { query } }));
+  for (const { id } of items) {
+    await publishLink(staffApi, id, { label: 'Teaser', expiresAt: toCalendarDate(new Date()) });
+    await publishLink(staffApi, id, { label: 'First-look clip', expiresAt: '2025-06-30' });
+  }
   const page = await openApp(getDemoCoupleLogin(7));
   await captureScreen(page, 'home-delivered');
-  await captureMoreEntry(page, t, t('deliveries.title'), 'deliveries');
+  await page.getByRole('tab', { name: t('common.tabs.more') }).click();
+  await captureScreen(page, 'more-with-deliveries');
   await captureMoreEntry(page, t, t('album.title'), 'album-design-accepted');
+
+  await openMoreEntry(page, t, t('deliveries.title'));
+  await captureScreen(page, 'deliveries');
+  await page.getByRole('button', { name: t('deliveries.requestLink') }).focus();
+  await captureScreen(page, 'deliveries-expired');
 });
 
 test('long names and a note with every element', async ({ openApp, staffApi, t }) => {

@@ -9,10 +9,10 @@ const SHADE = colors.backgroundInverse;
 
 /** Transparent in the centre, so that the cover text keeps its computed contrast. */
 const SHEEN: GradientStop[] = [
-  { offset: 0, color: LIGHT, opacity: 0.14 },
+  { offset: 0, color: LIGHT, opacity: 0.09 },
   { offset: 0.32, color: LIGHT, opacity: 0 },
   { offset: 0.7, color: SHADE, opacity: 0 },
-  { offset: 1, color: SHADE, opacity: 0.16 },
+  { offset: 1, color: SHADE, opacity: 0.09 },
 ];
 
 /** From left to right. `width` is a fraction of the book's side. */

@@ -6,7 +6,7 @@ import { markdownParser } from '../../utils/markdown';
 import { Text } from '../Text';
 import { MarkdownImage, MarkdownLink } from './MarkdownElements';
 
-const MIN_CELL_WIDTH = 116;
+const MIN_CELL_WIDTH = 100;
 
 /** The variant of a text, by the type of its parent node. */
 const TEXT_VARIANTS: Record<string, TextVariant> = {

@@ -1,5 +1,5 @@
 import type { Couple } from '@duvak/api-types';
-import { gradients, radii, spacing, type TextVariant } from '@duvak/theme';
+import { colors, gradients, radii, spacing, type TextVariant } from '@duvak/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,9 +49,9 @@ export function Hero({ couple, today }: HeroProps) {
   );
 }
 
-function getNamesVariant(names: string): TextVariant {
+function getNamesVariant(names: string, hasCountdown: boolean): TextVariant {
   const characterCount = countCharacters(names);
-  if (characterCount <= 14) return 'display';
+  if (characterCount <= (hasCountdown ? 11 : 14)) return 'display';
   return characterCount <= 30 ? 'title' : 'section';
 }
 
@@ -60,9 +60,10 @@ function HeroCaption({ couple, today }: HeroProps & { couple: Couple }) {
   const formatDate = useDateFormatter();
   const names = formatPartnerNames(couple.partnerNames);
   const dayCount = today === undefined ? undefined : countDaysBetween(today, couple.weddingDate);
+  const hasCountdown = dayCount !== undefined && dayCount > 0;
 
   function formatDateLine() {
-    if (dayCount === undefined || dayCount > 0)
+    if (dayCount === undefined || hasCountdown)
       return formatDate(couple.weddingDate, 'withWeekday');
     const date = formatDate(couple.weddingDate, 'long');
     return dayCount === 0
@@ -73,12 +74,17 @@ function HeroCaption({ couple, today }: HeroProps & { couple: Couple }) {
   return (
     <View style={styles.caption}>
       <View style={styles.titles}>
-        <Text color="textInverse" role="heading" variant={getNamesVariant(names)}>
+        <Text
+          color="textInverse"
+          role="heading"
+          style={styles.names}
+          variant={getNamesVariant(names, hasCountdown)}
+        >
           {names}
         </Text>
         <Text color="textInverse">{formatDateLine()}</Text>
       </View>
-      {dayCount !== undefined && dayCount > 0 && (
+      {hasCountdown && (
         <View accessible style={styles.countdown}>
           <Text color="textInverse" variant="display">
             {dayCount}
@@ -101,5 +107,11 @@ const styles = StyleSheet.create({
   },
   caption: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   titles: { flex: 1 },
+  // A second line of names reaches above the darkest part of the scrim.
+  names: {
+    textShadowColor: colors.scrim,
+    textShadowOffset: { width: 0, height: 1 },
+    textShadowRadius: 6,
+  },
   countdown: { alignItems: 'flex-end' },
 });
