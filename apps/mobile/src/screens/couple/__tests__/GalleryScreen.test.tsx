@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createPhotos } from '../../../../dev/testing/factories/photos';
@@ -6,6 +6,7 @@ import { failNetwork } from '../../../../dev/testing/fake-api';
 import { createDeferred, FakeGallery } from '../../../../dev/testing/fake-gallery';
 import { pressControl } from '../../../../dev/testing/render-app';
 import { findHeart, renderGallery } from '../../../../dev/testing/render-gallery';
+import { GalleryGrid } from '../../../components/gallery/GalleryGrid';
 
 const PHOTOS_ROUTE = 'GET /couples/{coupleId}/photos';
 const FAVOURITE_ROUTE = 'PUT /photos/{photoId}/favourite';
@@ -74,7 +75,8 @@ describe('loading', () => {
     await screen.findByText('1 photo');
 
     gallery.photos = createPhotos(2);
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    const grid = screen.UNSAFE_getByType(GalleryGrid);
+    fireEvent(within(grid).UNSAFE_getByType(RefreshControl), 'refresh');
 
     expect(await screen.findByLabelText('Photo 2')).toBeOnTheScreen();
   });
