@@ -8,6 +8,7 @@ import { useFilteredPhotos, useGallery, type PhotoFilter } from '../../hooks/use
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useAccountScope } from '../../stores/account-scope';
 import { showToast } from '../../stores/toast-store';
+import { togglePickedPhoto } from '../../utils/picked-photos';
 import { Chip, ChipBar } from '../Chip';
 import { EmptyState } from '../EmptyState';
 import { GallerySkeleton } from '../gallery/GallerySkeleton';
@@ -40,10 +41,8 @@ export function PhotoPicker({ coupleId, pickedPhotos, onChange, maxCount }: Phot
   const photos = useFilteredPhotos(coupleId, gallery.data ?? NO_PHOTOS, filter);
 
   function togglePhoto(photo: Photo) {
-    const otherPhotos = pickedPhotos.filter(({ id }) => id !== photo.id);
-    if (maxCount === 1) onChange([photo]);
-    else if (otherPhotos.length < pickedPhotos.length) onChange(otherPhotos);
-    else if (pickedPhotos.length < maxCount) onChange([...pickedPhotos, photo]);
+    const nextPhotos = togglePickedPhoto(pickedPhotos, photo, maxCount);
+    if (nextPhotos) onChange(nextPhotos);
     else showToast(t('couples.photos.pickLimit', { maxCount }), 'warning');
   }
 
