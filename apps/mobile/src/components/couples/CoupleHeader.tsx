@@ -23,7 +23,7 @@ export function CoupleHeader({ couple }: { couple: Couple | undefined }) {
   const phone = formatPhone(couple.phoneE164).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <StackHeader
-      subtitle={`${formatDate(couple.weddingDate, 'long')} · ${phone}`}
+      subtitle={`${formatDate(couple.weddingDate, 'shortWithYear')} · ${phone}`}
       title={formatPartnerNames(couple.partnerNames)}
       trailing={
         <IconButton

@@ -56,6 +56,11 @@ export function LinkEditorScreen({ route }: ScreenProps<'LinkEditor'>) {
     return t(shouldPublish ? 'couples.links.publish.done' : 'couples.links.form.saved');
   });
 
+  function getExpiryHint() {
+    if (link?.state === 'expired') return t('couples.links.form.expiredHint');
+    return t(hasExpiry ? 'couples.links.form.expiryHint' : 'couples.links.form.noExpiryHint');
+  }
+
   function clearExpiry() {
     form.setValue('expiresAt', '', { shouldDirty: true, shouldValidate: true });
   }
@@ -99,7 +104,7 @@ export function LinkEditorScreen({ route }: ScreenProps<'LinkEditor'>) {
         />
         <FormDateField
           control={control}
-          hint={t(`couples.links.form.${link?.state === 'expired' ? 'expiredHint' : 'expiryHint'}`)}
+          hint={getExpiryHint()}
           label={t('couples.links.form.expiry')}
           minimumDate={toCalendarDate(new Date())}
           name="expiresAt"

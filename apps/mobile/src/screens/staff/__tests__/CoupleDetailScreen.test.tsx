@@ -14,7 +14,7 @@ const RESET_ROUTE = 'POST /couples/{coupleId}/credentials';
 it('shows the wedding date, the phone number and the stage', async () => {
   await renderCoupleDetail(createCoupleApi(createCouple({ stage: 'selection' })));
 
-  expect(screen.getByText('12 June 2027 · +90 532 123 45 67')).toBeOnTheScreen();
+  expect(screen.getByText('12 Jun 2027 · +90 532 123 45 67')).toBeOnTheScreen();
   expect(screen.getByText('Stage 5 of 7')).toBeOnTheScreen();
 });
 
