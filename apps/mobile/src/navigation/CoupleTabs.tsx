@@ -2,16 +2,20 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 
+import { useBadges } from '../hooks/use-badges';
 import { GalleryScreen } from '../screens/couple/GalleryScreen';
 import { HomeScreen } from '../screens/couple/HomeScreen';
 import { MoreScreen } from '../screens/couple/MoreScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { createTabOptions, renderTabBar } from './tab-options';
 
 export type CoupleTabParamList = {
   Home: undefined;
   Gallery: undefined;
+  Messages: undefined;
   More: undefined;
 };
 
@@ -19,6 +23,7 @@ const Tabs = createBottomTabNavigator<CoupleTabParamList>();
 
 export function CoupleTabs() {
   const { t } = useTranslation();
+  const badges = useBadges().data;
   return (
     <Tabs.Navigator tabBar={renderTabBar}>
       <Tabs.Screen
@@ -30,6 +35,15 @@ export function CoupleTabs() {
         component={GalleryScreen}
         name="Gallery"
         options={createTabOptions(t('common.tabs.gallery'), Images)}
+      />
+      <Tabs.Screen
+        component={MessagesScreen}
+        name="Messages"
+        options={createTabOptions(
+          t('common.tabs.messages'),
+          MessageCircle,
+          badges?.unreadReplyCount,
+        )}
       />
       <Tabs.Screen
         component={MoreScreen}

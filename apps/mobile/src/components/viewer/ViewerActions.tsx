@@ -1,6 +1,8 @@
 import type { Photo } from '@duvak/api-types';
 import { colors, spacing } from '@duvak/theme';
+import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +21,14 @@ export function ViewerActions(props: ViewerActionsProps) {
   const isStaff = useAccountScope().account.role === 'staff';
   return (
     <View style={styles.row}>
-      {isStaff ? <FileDetails {...props} /> : <FavouriteAction {...props} />}
+      {isStaff ? (
+        <FileDetails {...props} />
+      ) : (
+        <>
+          <FavouriteAction {...props} />
+          <RetouchAction {...props} />
+        </>
+      )}
     </View>
   );
 }
@@ -50,6 +59,24 @@ function FavouriteAction({ coupleId, photo }: ViewerActionsProps) {
       />
       <Text color="textInverse" variant="chip">
         {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+function RetouchAction({ photo }: ViewerActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('NewRequest', { category: 'retouch', photoIds: [photo.id] })
+      }
+      style={styles.action}
+    >
+      <WandSparkles color={colors.textInverse} size={26} strokeWidth={1.8} />
+      <Text color="textInverse" variant="chip">
+        {t('messages.categories.retouch')}
       </Text>
     </Touchable>
   );
