@@ -5,8 +5,6 @@ import (
 	"io"
 	"iter"
 	"mime/multipart"
-	"net/url"
-	"unicode/utf8"
 
 	"duvak/server/internal/apperror"
 	"duvak/server/internal/photos"
@@ -29,20 +27,11 @@ func iterateFiles(body *multipart.Reader) iter.Seq2[photos.File, error] {
 			if part.FormName() != "files" {
 				continue
 			}
-			if !yield(photos.File{Name: decodeFilename(part.FileName()), Content: partReader{part}}, nil) {
+			if !yield(photos.File{Name: part.FileName(), Content: partReader{part}}, nil) {
 				return
 			}
 		}
 	}
-}
-
-// decodeFilename reverses the percent-encoding that RFC 7578 allows and React Native applies.
-func decodeFilename(name string) string {
-	decodedName, err := url.PathUnescape(name)
-	if err != nil || !utf8.ValidString(decodedName) {
-		return name
-	}
-	return decodedName
 }
 
 // partReader distinguishes a failure to read the request from a failure to write the file.
