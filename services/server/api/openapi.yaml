@@ -348,10 +348,7 @@ paths:
       x-roles: [couple, staff]
       x-timeout-seconds: 900
       parameters:
-        - name: rendition
-          in: path
-          required: true
-          schema: { type: string, enum: [thumbnail, preview, full] }
+        - $ref: '#/components/parameters/Rendition'
         - $ref: '#/components/parameters/PhotoVersion'
       responses:
         '200': { $ref: '#/components/responses/Image' }
@@ -979,6 +976,363 @@ paths:
               schema: { $ref: '#/components/schemas/ThreadDetail' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /products:
+    get:
+      operationId: listProducts
+      summary: List products, oldest first; couples receive only active ones
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The products.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProductList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createProduct
+      summary: Add a product
+      description: |
+        Returns 422 `option_label_repeated`, with `field`.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProductInput' }
+      responses:
+        '201':
+          description: The product.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Product' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /products/{productId}:
+    parameters:
+      - $ref: '#/components/parameters/ProductId'
+    put:
+      operationId: updateProduct
+      summary: Replace a product's details
+      description: |
+        An option with `id` keeps it, one without is added, and an omitted one is withdrawn. Orders
+        do not change. Returns 422 `option_label_repeated`, with `field`.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProductInput' }
+      responses:
+        '200':
+          description: The product.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Product' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /product-images:
+    post:
+      operationId: uploadProductImage
+      summary: Store an image for `ProductInput.imageId`
+      description: |
+        A repeated file returns the first image. A refused file returns an `image_*` code.
+      x-roles: [staff]
+      x-timeout-seconds: 900
+      requestBody: { $ref: '#/components/requestBodies/ImageFile' }
+      responses:
+        '201':
+          description: The image.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PhotoSummary' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/shop-uploads:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: uploadShopImage
+      summary: Store a couple's own image, outside the gallery, for `CartLineInput.uploadId`
+      description: |
+        A repeated file returns the first image. A refused file returns an `image_*` code. After
+        200 images, the route returns 422 `upload_limit_reached`.
+      x-roles: [couple]
+      x-timeout-seconds: 900
+      requestBody: { $ref: '#/components/requestBodies/ImageFile' }
+      responses:
+        '201':
+          description: The image.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PhotoSummary' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /shop-images/{imageId}/renditions/{rendition}:
+    parameters:
+      - $ref: '#/components/parameters/ImageId'
+    get:
+      operationId: getShopImageRendition
+      summary: Get a product image or a couple's upload as a JPEG without location data
+      x-roles: [couple, staff]
+      x-timeout-seconds: 900
+      parameters:
+        - $ref: '#/components/parameters/Rendition'
+      responses:
+        '200': { $ref: '#/components/responses/Image' }
+        '206': { $ref: '#/components/responses/Image' }
+        '304': { description: The cached image is current. }
+        '416': { description: The range is outside the file. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/cart:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: getCart
+      summary: Get the couple's cart at current prices
+      x-roles: [couple]
+      responses:
+        '200':
+          description: The cart.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Cart' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/cart/lines:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: addCartLine
+      summary: Add a line, or add to the quantity of the line with the same option and image
+      description: |
+        Returns 409 `product_unavailable`, `quantity_limit_reached` (the merged quantity would pass
+        10) or `cart_full` (50 lines). An image that is not one of the couple's published photos or
+        uploads returns 404.
+      x-roles: [couple]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CartLineInput' }
+      responses:
+        '201':
+          description: The cart.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Cart' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /cart-lines/{lineId}:
+    parameters:
+      - $ref: '#/components/parameters/LineId'
+    put:
+      operationId: setCartLineQuantity
+      summary: Set a line's quantity
+      x-roles: [couple]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CartQuantityInput' }
+      responses:
+        '200':
+          description: The cart.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Cart' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteCartLine
+      summary: Remove a line
+      x-roles: [couple]
+      responses:
+        '200':
+          description: The cart.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Cart' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/addresses:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: listAddresses
+      summary: List the couple's addresses, oldest first
+      x-roles: [couple]
+      responses:
+        '200':
+          description: The addresses.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AddressList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createAddress
+      summary: Add an address; the first one is the default
+      description: |
+        Returns 422 `invalid_phone` with `field`, or 409 `address_limit_reached` (20 addresses).
+      x-roles: [couple]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AddressInput' }
+      responses:
+        '201':
+          description: The address.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Address' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /addresses/{addressId}:
+    parameters:
+      - $ref: '#/components/parameters/AddressId'
+    put:
+      operationId: updateAddress
+      summary: Replace an address's details; orders do not change
+      description: |
+        Returns 422 `invalid_phone` with `field`.
+      x-roles: [couple]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AddressInput' }
+      responses:
+        '200':
+          description: The address.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Address' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteAddress
+      summary: Delete an address; if it was the default, the newest other one becomes the default
+      x-roles: [couple]
+      responses:
+        '204':
+          description: The address is deleted.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /addresses/{addressId}/default:
+    parameters:
+      - $ref: '#/components/parameters/AddressId'
+    post:
+      operationId: setDefaultAddress
+      summary: Make an address the default
+      x-roles: [couple]
+      responses:
+        '200':
+          description: The address.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Address' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/orders:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: listCoupleOrders
+      summary: List a couple's orders, newest first
+      x-roles: [couple, staff]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of orders.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OrderPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: placeOrder
+      summary: Order the cart, empty it and notify staff
+      description: |
+        Returns 409 `cart_empty`, `cart_line_unavailable` or `price_changed`, each with the current
+        `cart`. An address that is not the couple's returns 404.
+      x-roles: [couple]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrderInput' }
+      responses:
+        '201':
+          description: The order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /orders:
+    get:
+      operationId: listOrders
+      summary: List the orders of all couples, newest first
+      x-roles: [staff]
+      parameters:
+        - name: status
+          in: query
+          description: Every status when omitted.
+          schema: { $ref: '#/components/schemas/OrderStatus' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of orders.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OrderPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /orders/{orderId}:
+    parameters:
+      - $ref: '#/components/parameters/OrderId'
+    get:
+      operationId: getOrder
+      summary: Get an order
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /orders/{orderId}/status:
+    parameters:
+      - $ref: '#/components/parameters/OrderId'
+    put:
+      operationId: setOrderStatus
+      summary: Move an order forward and notify the couple
+      description: |
+        The current status changes nothing. Any other that is not in `nextStatuses` returns 409
+        `order_status_not_allowed`.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OrderStatusInput' }
+      responses:
+        '200':
+          description: The order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Order' }
+        default: { $ref: '#/components/responses/Problem' }
+
   /notifications:
     get:
       operationId: listNotifications
@@ -1022,7 +1376,7 @@ paths:
     get:
       operationId: getBadges
       summary: Count what waits for the calling account
-      description: The counts change with the `notifications` and `threads` events.
+      description: The counts change with the `notifications`, `threads` and `orders` events.
       x-roles: [couple, staff]
       responses:
         '200':
@@ -1131,6 +1485,36 @@ components:
       in: path
       required: true
       schema: { type: string, format: uuid }
+    ProductId:
+      name: productId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    ImageId:
+      name: imageId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    LineId:
+      name: lineId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    AddressId:
+      name: addressId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    OrderId:
+      name: orderId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    Rendition:
+      name: rendition
+      in: path
+      required: true
+      schema: { type: string, enum: [thumbnail, preview, full] }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
@@ -1155,6 +1539,20 @@ components:
       description: The page size; 100 when omitted.
       schema: { type: integer, minimum: 1, maximum: 1000 }
 
+  requestBodies:
+    ImageFile:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required: [files]
+            properties:
+              files:
+                type: string
+                format: binary
+                description: One JPEG, PNG, WebP, TIFF or HEIC, up to 100 MB and 200 megapixels.
+
   responses:
     Problem:
       description: An error.
@@ -1178,10 +1576,12 @@ components:
         detail: { type: string, description: For developers. The app translates `code`. }
         field: { type: string, description: The invalid input as a dotted path. }
         retryAfterSeconds: { type: integer }
+        cart: { $ref: '#/components/schemas/Cart' }
 
     ErrorCode:
       type: string
       enum:
+        - address_limit_reached
         - album_design_changed
         - album_design_locked
         - album_design_missing
@@ -1189,6 +1589,9 @@ components:
         - album_option_unavailable
         - batch_published
         - body_too_large
+        - cart_empty
+        - cart_full
+        - cart_line_unavailable
         - expiry_in_past
         - favourite_limit_below_count
         - favourite_limit_reached
@@ -1210,9 +1613,14 @@ components:
         - malformed_request
         - method_not_allowed
         - not_found
+        - option_label_repeated
+        - order_status_not_allowed
         - password_too_long
         - phone_in_use
         - photo_limit_reached
+        - price_changed
+        - product_unavailable
+        - quantity_limit_reached
         - rollback_not_confirmed
         - selection_changed
         - selection_empty
@@ -1223,6 +1631,7 @@ components:
         - songs_locked
         - too_many_files
         - unauthenticated
+        - upload_limit_reached
         - validation_failed
 
     Studio:
@@ -1813,12 +2222,261 @@ components:
           properties:
             filename: { type: string }
 
+    ProductKind:
+      type: string
+      enum: [print, canvas, album]
+
+    ProductOption:
+      type: object
+      required: [id, label, priceMinor]
+      properties:
+        id: { type: string, format: uuid }
+        label: { type: string }
+        priceMinor: { type: integer, description: In kuruş. }
+
+    Product:
+      type: object
+      required: [id, kind, name, options, active]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ProductKind' }
+        name: { type: string }
+        description: { type: string }
+        options:
+          type: array
+          description: In the order that staff gave, without withdrawn ones.
+          minItems: 1
+          items: { $ref: '#/components/schemas/ProductOption' }
+        image: { $ref: '#/components/schemas/PhotoSummary' }
+        active: { type: boolean }
+
+    ProductOptionInput:
+      type: object
+      required: [label, priceMinor]
+      properties:
+        id: { type: string, format: uuid, description: Omitted for a new option. }
+        label: { type: string, minLength: 1, maxLength: 40 }
+        priceMinor: { type: integer, minimum: 1, maximum: 100000000 }
+
+    ProductInput:
+      type: object
+      required: [kind, name, options]
+      properties:
+        kind: { $ref: '#/components/schemas/ProductKind' }
+        name: { type: string, minLength: 1, maxLength: 60 }
+        description: { type: string, maxLength: 500 }
+        options:
+          type: array
+          minItems: 1
+          maxItems: 12
+          items: { $ref: '#/components/schemas/ProductOptionInput' }
+        imageId:
+          type: string
+          format: uuid
+          description: From `POST /product-images`, or the current `image.id`. Omitted for no image.
+        active: { type: boolean, default: true }
+
+    ProductList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Product' } }
+        nextCursor: { type: string, nullable: true, description: Null; the list has one page. }
+
+    ImageSource:
+      type: string
+      enum: [gallery, upload]
+
+    CartLine:
+      type: object
+      description: Names and prices are the current ones. `image` is the couple's choice, if any.
+      required:
+        - id
+        - productId
+        - productKind
+        - productName
+        - optionId
+        - optionLabel
+        - unitPriceMinor
+        - quantity
+        - isAvailable
+      properties:
+        id: { type: string, format: uuid }
+        productId: { type: string, format: uuid }
+        productKind: { $ref: '#/components/schemas/ProductKind' }
+        productName: { type: string }
+        productImage: { $ref: '#/components/schemas/PhotoSummary' }
+        optionId: { type: string, format: uuid }
+        optionLabel: { type: string }
+        unitPriceMinor: { type: integer }
+        quantity: { type: integer }
+        image: { $ref: '#/components/schemas/PhotoSummary' }
+        imageSource: { $ref: '#/components/schemas/ImageSource' }
+        isAvailable:
+          type: boolean
+          description: False if the product or option was withdrawn, or the photo was deleted.
+
+    Cart:
+      type: object
+      required: [lines, totalMinor]
+      properties:
+        lines:
+          type: array
+          description: Oldest first.
+          items: { $ref: '#/components/schemas/CartLine' }
+        totalMinor: { type: integer, description: The total of the available lines. }
+
+    CartLineInput:
+      type: object
+      description: At most one of `photoId` and `uploadId` is present.
+      required: [productId, optionId, quantity]
+      properties:
+        productId: { type: string, format: uuid }
+        optionId: { type: string, format: uuid }
+        quantity: { type: integer, minimum: 1, maximum: 10 }
+        photoId: { type: string, format: uuid }
+        uploadId: { type: string, format: uuid }
+      example:
+        productId: 0198c5a0-0000-7000-8000-000000000001
+        optionId: 0198c5a0-0000-7000-8000-000000000002
+        quantity: 2
+
+    CartQuantityInput:
+      type: object
+      required: [quantity]
+      properties:
+        quantity: { type: integer, minimum: 1, maximum: 10 }
+      example: { quantity: 3 }
+
+    AddressDetails:
+      type: object
+      required: [recipient, phoneE164, line, district, city, postalCode]
+      properties:
+        recipient: { type: string }
+        phoneE164: { type: string }
+        line: { type: string }
+        district: { type: string }
+        city: { type: string }
+        postalCode: { type: string }
+
+    Address:
+      allOf:
+        - $ref: '#/components/schemas/AddressDetails'
+        - type: object
+          required: [id, isDefault]
+          properties:
+            id: { type: string, format: uuid }
+            isDefault: { type: boolean, description: True for exactly one of a couple's addresses. }
+
+    AddressInput:
+      type: object
+      required: [recipient, phone, line, district, city, postalCode]
+      properties:
+        recipient: { type: string, minLength: 1, maxLength: 80 }
+        phone: { type: string, maxLength: 40, description: As typed; the default region is TR. }
+        line: { type: string, minLength: 1, maxLength: 250 }
+        district: { type: string, minLength: 1, maxLength: 60 }
+        city: { type: string, minLength: 1, maxLength: 60 }
+        postalCode: { type: string, minLength: 5, maxLength: 5, pattern: '^[0-9]{5}$' }
+        isDefault: { type: boolean, description: True makes it the default; false has no effect. }
+      example:
+        recipient: Elif Kaya
+        phone: 0555 000 00 01
+        line: Moda Caddesi 12/4
+        district: Kadıköy
+        city: İstanbul
+        postalCode: '34710'
+
+    AddressList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Address' } }
+        nextCursor: { type: string, nullable: true, description: Null; the list has one page. }
+
+    OrderStatus:
+      type: string
+      enum: [placed, confirmed, in_production, shipped, cancelled]
+
+    OrderStatusEntry:
+      type: object
+      required: [status, changedAt]
+      properties:
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        changedAt: { type: string, format: date-time }
+
+    OrderLine:
+      type: object
+      description: |
+        As it was at placement. A line with an image has `filename`. It also has `image`,
+        `imageSource` and `fullUrl`, unless the photo was deleted after the order was finished.
+      required: [id, productKind, productName, optionLabel, unitPriceMinor, quantity]
+      properties:
+        id: { type: string, format: uuid }
+        productKind: { $ref: '#/components/schemas/ProductKind' }
+        productName: { type: string }
+        optionLabel: { type: string }
+        unitPriceMinor: { type: integer }
+        quantity: { type: integer }
+        filename: { type: string }
+        image: { $ref: '#/components/schemas/PhotoSummary' }
+        imageSource: { $ref: '#/components/schemas/ImageSource' }
+        fullUrl: { type: string }
+
+    Order:
+      type: object
+      description: '`coupleId`, `partnerNames` and `addressSnapshot` are absent for a deleted couple.'
+      required:
+        [id, number, status, nextStatuses, statusHistory, lines, totalMinor, currency, placedAt]
+      properties:
+        id: { type: string, format: uuid }
+        number: { type: integer, description: For people to quote. It starts at 1001. }
+        coupleId: { type: string, format: uuid }
+        partnerNames: { type: array, minItems: 2, maxItems: 2, items: { type: string } }
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        nextStatuses:
+          type: array
+          description: The statuses that staff can set, in order. Empty for a finished order.
+          items: { $ref: '#/components/schemas/OrderStatus' }
+        statusHistory:
+          type: array
+          description: Oldest first, from `placed` to `status`. A skipped status is absent.
+          items: { $ref: '#/components/schemas/OrderStatusEntry' }
+        lines: { type: array, items: { $ref: '#/components/schemas/OrderLine' } }
+        addressSnapshot: { $ref: '#/components/schemas/AddressDetails' }
+        totalMinor: { type: integer }
+        currency: { type: string, enum: [TRY] }
+        placedAt: { type: string, format: date-time }
+
+    OrderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+        nextCursor: { type: string, nullable: true }
+
+    OrderInput:
+      type: object
+      required: [addressId, expectedTotalMinor]
+      properties:
+        addressId: { type: string, format: uuid }
+        expectedTotalMinor: { type: integer, minimum: 0, description: The total that was shown. }
+      example: { addressId: 0198c5a0-0000-7000-8000-000000000001, expectedTotalMinor: 100 }
+
+    OrderStatusInput:
+      type: object
+      required: [status]
+      properties:
+        status: { $ref: '#/components/schemas/OrderStatus' }
+
     NotificationType:
       type: string
       enum:
         - album_design_reviewed
         - album_design_submitted
         - links_open
+        - order_placed
+        - order_status
         - photos_ready
         - request_received
         - request_reply
@@ -1828,7 +2486,7 @@ components:
 
     Notification:
       type: object
-      description: For `request_received` and `request_reply`, `refId` is the thread.
+      description: For `request_*` types, `refId` is the thread. For `order_*` types, it is the order.
       required: [id, type, coupleId, refId, sentAt, read]
       properties:
         id: { type: string, format: uuid }
@@ -1853,11 +2511,13 @@ components:
 
     Badges:
       type: object
-      required: [unreadNotificationCount, unreadReplyCount, openThreadCount]
+      required: [unreadNotificationCount, unreadReplyCount, openThreadCount, placedOrderCount]
       properties:
         unreadNotificationCount: { type: integer }
         unreadReplyCount: { type: integer, description: 0 for staff. }
         openThreadCount: { type: integer, description: 0 for a couple. }
+        placedOrderCount:
+          { type: integer, description: Orders with status `placed`; 0 for a couple. }
 
     DeviceInput:
       type: object
@@ -1877,13 +2537,17 @@ components:
       type: string
       description: '`ready` confirms the token. Every other value names data that has changed.'
       enum:
+        - addresses
         - album_design
         - album_options
+        - cart
         - couple
         - delivery_links
         - guide_notes
         - notifications
+        - orders
         - photos
+        - products
         - ready
         - selection
         - songs
@@ -1896,4 +2560,4 @@ components:
       properties:
         type: { $ref: '#/components/schemas/LiveEventType' }
         coupleId: { type: string, format: uuid, description: Present for the data of one couple. }
-        refId: { type: string, format: uuid, description: The thread of a `threads` event. }
+        refId: { type: string, format: uuid, description: The thread or the order that changed. }

@@ -10,7 +10,7 @@ import (
 )
 
 // sharedParameters are the path parameters that do not identify one couple's record.
-var sharedParameters = []string{"{rendition}", "{optionId}", "{noteId}"}
+var sharedParameters = []string{"{rendition}", "{optionId}", "{noteId}", "{productId}"}
 
 // ownedRecords holds one record of one couple for every path parameter of the API.
 type ownedRecords struct {
@@ -22,6 +22,8 @@ func createOwnedRecords(t *testing.T, server *apitest.Server) ownedRecords {
 	t.Helper()
 	owner := server.CreateCouple()
 	photo := server.PublishPhotos(owner, 1)[0]
+	product, address := createProduct(server, nil), createAddress(owner, nil)
+	order := placeOrder(owner, addToCart(owner, product, nil), address)
 	return ownedRecords{owner: owner, valueByParameter: map[string]string{
 		"{coupleId}":       owner.ID.String(),
 		"{batchId}":        server.OpenBatch(owner).ID.String(),
@@ -33,6 +35,11 @@ func createOwnedRecords(t *testing.T, server *apitest.Server) ownedRecords {
 		"{notificationId}": listNotifications(owner.Client)[0].ID.String(),
 		"{optionId}":       createAlbumOption(server, "model", "Linen").ID.String(),
 		"{noteId}":         createGuideNote(server, "Timing").ID.String(),
+		"{productId}":      product.ID.String(),
+		"{imageId}":        uploadShopImage(owner, server.NewJPEGs(1)[0]).ID.String(),
+		"{lineId}":         addToCart(owner, product, nil).Lines[0].ID.String(),
+		"{addressId}":      address.ID.String(),
+		"{orderId}":        order.ID.String(),
 	}}
 }
 

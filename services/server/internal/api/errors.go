@@ -12,6 +12,7 @@ import (
 
 	"duvak/server/internal/api/openapi"
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/shop"
 )
 
 var statusByKind = map[apperror.Kind]int{
@@ -44,6 +45,9 @@ func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	}
 	if coded.Field != "" {
 		problem.Field = &coded.Field
+	}
+	if cartErr, hasCart := errors.AsType[*shop.CartError](err); hasCart {
+		problem.Cart = new(toCart(cartErr.Cart))
 	}
 	if coded.RetryAfter > 0 {
 		seconds := int(math.Ceil(coded.RetryAfter.Seconds()))

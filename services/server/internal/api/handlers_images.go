@@ -11,14 +11,14 @@ import (
 	"duvak/server/internal/media"
 )
 
-var variantByRendition = map[openapi.GetPhotoRenditionParamsRendition]media.Variant{
-	openapi.GetPhotoRenditionParamsRenditionThumbnail: media.VariantThumbnail,
-	openapi.GetPhotoRenditionParamsRenditionPreview:   media.VariantPreview,
-	openapi.GetPhotoRenditionParamsRenditionFull:      media.VariantFull,
+var variantByRendition = map[openapi.Rendition]media.Variant{
+	openapi.RenditionThumbnail: media.VariantThumbnail,
+	openapi.RenditionPreview:   media.VariantPreview,
+	openapi.RenditionFull:      media.VariantFull,
 }
 
 func (s *Server) GetPhotoRendition(ctx context.Context, request openapi.GetPhotoRenditionRequestObject) (openapi.GetPhotoRenditionResponseObject, error) {
-	return s.openImage(ctx, request.PhotoID, variantByRendition[request.Rendition])
+	return s.openImage(ctx, request.PhotoID, variantByRendition[openapi.Rendition(request.Rendition)])
 }
 
 func (s *Server) GetPhotoOriginal(ctx context.Context, request openapi.GetPhotoOriginalRequestObject) (openapi.GetPhotoOriginalResponseObject, error) {

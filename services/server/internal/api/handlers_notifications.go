@@ -45,6 +45,7 @@ func (s *Server) GetBadges(ctx context.Context, _ openapi.GetBadgesRequestObject
 		UnreadNotificationCount: badges.UnreadNotificationCount,
 		UnreadReplyCount:        badges.UnreadReplyCount,
 		OpenThreadCount:         badges.OpenThreadCount,
+		PlacedOrderCount:        badges.PlacedOrderCount,
 	}, nil
 }
 

@@ -22,6 +22,7 @@ import (
 	"duvak/server/internal/guidenotes"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/photos"
+	"duvak/server/internal/shop"
 	"duvak/server/internal/songs"
 	"duvak/server/internal/threads"
 )
@@ -43,6 +44,7 @@ type Server struct {
 	DeliveryLinks *deliverylinks.Service
 	GuideNotes    *guidenotes.Service
 	Threads       *threads.Service
+	Shop          *shop.Service
 	Events        *events.Hub
 }
 

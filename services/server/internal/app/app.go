@@ -24,6 +24,7 @@ import (
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/photos"
 	"duvak/server/internal/push"
+	"duvak/server/internal/shop"
 	"duvak/server/internal/sms"
 	"duvak/server/internal/songs"
 	"duvak/server/internal/store"
@@ -110,6 +111,13 @@ func newServices(settings config.Config, deps Dependencies, library *media.Libra
 			Store:         deps.Store,
 			Clock:         deps.Clock,
 			TimeZone:      settings.Studio.TimeZone,
+			Notifications: notificationService,
+		},
+		Shop: &shop.Service{
+			Store:         deps.Store,
+			Clock:         deps.Clock,
+			Logger:        deps.Logger,
+			Library:       library,
 			Notifications: notificationService,
 		},
 		Photos: &photos.Service{

@@ -17,13 +17,17 @@ type Type string
 
 // The types of event.
 const (
+	TypeAddresses     Type = "addresses"
 	TypeAlbumDesign   Type = "album_design"
 	TypeAlbumOptions  Type = "album_options"
+	TypeCart          Type = "cart"
 	TypeCouple        Type = "couple"
 	TypeDeliveryLinks Type = "delivery_links"
 	TypeGuideNotes    Type = "guide_notes"
 	TypeNotifications Type = "notifications"
+	TypeOrders        Type = "orders"
 	TypePhotos        Type = "photos"
+	TypeProducts      Type = "products"
 	TypeSelection     Type = "selection"
 	TypeSongs         Type = "songs"
 	TypeThreads       Type = "threads"

@@ -23,6 +23,14 @@ var pushTexts = map[store.NotificationType]map[string]pushText{
 		"en": {"Your link is ready", "A new download is waiting in Deliveries."},
 		"tr": {"Bağlantınız hazır", "Yeni teslimatınızı şimdi indirebilirsiniz."},
 	},
+	store.NotificationOrderPlaced: {
+		"en": {"New order", "{names} placed an order."},
+		"tr": {"Yeni sipariş", "{names} sipariş verdi."},
+	},
+	store.NotificationOrderStatus: {
+		"en": {"Your order was updated", "See its new status in My orders."},
+		"tr": {"Siparişiniz güncellendi", "Siparişinizin yeni durumunu görmek için dokunun."},
+	},
 	store.NotificationPhotosReady: {
 		"en": {"Your photos are ready", "New photos are waiting in your gallery."},
 		"tr": {"Fotoğraflarınız hazır", "Yeni fotoğraflar galerinizde sizi bekliyor."},

@@ -20,8 +20,8 @@ const (
 
 var numberPattern = regexp.MustCompile(`[0-9]+`)
 
-// cleanFilename returns name in NFC, without directories or control characters.
-func cleanFilename(name string) string {
+// CleanFilename returns name in NFC, without directories or control characters.
+func CleanFilename(name string) string {
 	baseName := name[strings.LastIndexAny(name, `/\`)+1:]
 	// strings.Map also replaces invalid UTF-8.
 	printableName := strings.Map(func(character rune) rune {

@@ -96,7 +96,7 @@ func (r uploadRequest) receiveFiles(ctx context.Context, files iter.Seq2[File, e
 		if len(results) == MaxFilesPerUpload {
 			return results, errTooManyFiles
 		}
-		results = append(results, UploadResult{Filename: cleanFilename(file.Name)})
+		results = append(results, UploadResult{Filename: CleanFilename(file.Name)})
 		if err := r.receiveFile(ctx, file.Content, &results[len(results)-1]); err != nil {
 			return results, err
 		}

@@ -15,6 +15,8 @@ const (
 	NotificationAlbumDesignReviewed  NotificationType = "album_design_reviewed"
 	NotificationAlbumDesignSubmitted NotificationType = "album_design_submitted"
 	NotificationLinksOpen            NotificationType = "links_open"
+	NotificationOrderPlaced          NotificationType = "order_placed"
+	NotificationOrderStatus          NotificationType = "order_status"
 	NotificationPhotosReady          NotificationType = "photos_ready"
 	NotificationRequestReceived      NotificationType = "request_received"
 	NotificationRequestReply         NotificationType = "request_reply"
@@ -48,8 +50,9 @@ type Badges struct {
 	UnreadNotificationCount int
 	// UnreadReplyCount is 0 for staff.
 	UnreadReplyCount int
-	// OpenThreadCount is 0 for a couple.
-	OpenThreadCount int
+	// OpenThreadCount and PlacedOrderCount are 0 for a couple.
+	OpenThreadCount  int
+	PlacedOrderCount int
 }
 
 const selectNotifications = `
@@ -112,7 +115,9 @@ func (q Queries) GetBadges(ctx context.Context, accountID uuid.UUID) (Badges, er
 			(SELECT coalesce(sum(unread_reply_count), 0) FROM threads WHERE couple_id = accounts.couple_id)
 				AS unread_reply_count,
 			(SELECT count(*) FROM threads WHERE status = 'open' AND accounts.role = 'staff')
-				AS open_thread_count
+				AS open_thread_count,
+			(SELECT count(*) FROM orders WHERE status = 'placed' AND accounts.role = 'staff')
+				AS placed_order_count
 		FROM accounts WHERE id = $1`,
 		accountID)
 	return badges, wrapError(err, "get badges: account_id=%s", accountID)
