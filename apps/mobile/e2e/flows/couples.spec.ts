@@ -58,9 +58,9 @@ test('a date picked at 00:30 in Istanbul is the same day in Los Angeles', async 
   await fillCoupleForm(istanbulPage, t);
   await istanbulPage.getByRole('button', { name: 'Create couple' }).click();
   await istanbulPage.getByRole('button', { name: 'Done' }).click();
-  await expect(istanbulPage.getByText(/^12 June 2027 ·/)).toBeVisible();
+  await expect(istanbulPage.getByText(/^12 Jun 2027 · \+90/)).toBeVisible();
 
   const losAngelesPage = await openApp(STAFF_LOGIN, { timezoneId: 'America/Los_Angeles' });
   await losAngelesPage.getByRole('button', { name: /Elif & Mert/ }).click();
-  await expect(losAngelesPage.getByText(/^12 June 2027 ·/)).toBeVisible();
+  await expect(losAngelesPage.getByText(/^12 Jun 2027 · \+90/)).toBeVisible();
 });
