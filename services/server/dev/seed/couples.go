@@ -3,6 +3,7 @@ package seed
 import (
 	"context"
 
+	"duvak/server/internal/auth"
 	"duvak/server/internal/couples"
 	"duvak/server/internal/photos"
 	"duvak/server/internal/store"
@@ -21,22 +22,23 @@ type demoCouple struct {
 	stage     store.Stage
 	songCount int
 	// design is nil for a couple without an album design.
-	design  *demoDesign
-	links   []demoLink
-	threads []demoThread
+	design   *demoDesign
+	links    []demoLink
+	threads  []demoThread
+	shopping demoShopping
 }
 
 var demoCouples = []demoCouple{
 	{
 		partnerNames: []string{"Elif", "Mert"}, phone: "0555 000 00 01", weddingDayOffset: -24, favouriteLimit: 20,
 		stage: store.StageSelection, songCount: 3, links: []demoLink{previewLink, clipLink, photosLink},
-		threads: []demoThread{previewsThread, coverThread, retouchThread},
+		threads: []demoThread{previewsThread, coverThread, retouchThread}, shopping: elifShopping,
 		design:  &demoDesign{"Linen", "Forest", store.AlbumDesignDraft},
 		gallery: &demoGallery{maxPhotoCount: photos.MaxPhotosPerCouple, favouriteInterval: 3, maxFavouriteCount: 12},
 	},
 	{
 		partnerNames: []string{"Işıl", "Can"}, phone: "0555 000 00 02", weddingDayOffset: -58, favouriteLimit: 12,
-		stage: store.StageAlbumProduction, songCount: 2, threads: []demoThread{firstPageThread},
+		stage: store.StageAlbumProduction, songCount: 2, threads: []demoThread{firstPageThread}, shopping: isilShopping,
 		design: &demoDesign{"Velvet", "Burgundy", store.AlbumDesignSubmitted},
 		gallery: &demoGallery{
 			startFraction: 0.35, maxPhotoCount: 16, favouriteInterval: 2, maxFavouriteCount: 12, isSubmitted: true,
@@ -61,7 +63,7 @@ var demoCouples = []demoCouple{
 	},
 	{
 		partnerNames: []string{"Nazlı", "Ozan"}, phone: "0555 000 00 07", weddingDayOffset: -96, favouriteLimit: 80,
-		stage: store.StageDelivered, songCount: 3, links: []demoLink{photosLink, filmLink},
+		stage: store.StageDelivered, songCount: 3, links: []demoLink{photosLink, filmLink}, shopping: nazliShopping,
 		design: &demoDesign{"Leather", "Tan", store.AlbumDesignAccepted},
 		gallery: &demoGallery{
 			startFraction: 0.8, maxPhotoCount: 4, favouriteInterval: 1, maxFavouriteCount: 3, isSubmitted: true,
@@ -100,5 +102,13 @@ func (s *seeder) seedCouple(ctx context.Context, demo demoCouple) error {
 			return err
 		}
 	}
-	return s.seedConversations(ctx, credentials.Couple.ID, demo.threads)
+	account, err := s.store.GetAccountByCouple(ctx, credentials.Couple.ID)
+	if err != nil {
+		return err
+	}
+	identity := auth.Identity{AccountID: account.ID, Role: store.RoleCouple, Scope: store.Scope{CoupleID: &credentials.Couple.ID}}
+	if err := s.seedShopping(ctx, identity, demo.shopping); err != nil {
+		return err
+	}
+	return s.seedConversations(ctx, identity, demo.threads)
 }

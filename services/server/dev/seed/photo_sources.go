@@ -16,7 +16,8 @@ import (
 )
 
 const (
-	sceneQuality = 92
+	sceneQuality   = 92
+	coverScenePath = "scenes/05-bosphorus-golden-hour.svg"
 	// Scenes are numbered like the frames that a photographer keeps from a camera's sequence.
 	firstFrameNumber = 4012
 	frameNumberStep  = 37
@@ -69,20 +70,30 @@ func rasterizeScenes() ([]photoSource, error) {
 	workers.SetLimit(media.CountWorkers())
 	for index, path := range paths {
 		workers.Go(func() error {
-			svg, err := sceneFiles.ReadFile(path)
+			content, err := rasterizeScene(path, 0)
 			if err != nil {
 				return err
 			}
-			content, err := bimg.Resize(svg, bimg.Options{Type: bimg.JPEG, Quality: sceneQuality})
-			if err != nil {
-				return fmt.Errorf("rasterize scene: path=%s: %w", path, err)
-			}
 			sources[index] = photoSource{
-				name: fmt.Sprintf("DSC_%04d.jpg", firstFrameNumber+index*frameNumberStep),
-				read: func() ([]byte, error) { return content, nil },
+				name:    fmt.Sprintf("DSC_%04d.jpg", firstFrameNumber+index*frameNumberStep),
+				read:    func() ([]byte, error) { return content, nil },
+				isCover: path == coverScenePath,
 			}
 			return nil
 		})
 	}
 	return sources, workers.Wait()
+}
+
+// rasterizeScene returns a drawn scene as a JPEG file. A width of 0 keeps the scene's own size.
+func rasterizeScene(path string, width int) ([]byte, error) {
+	svg, err := sceneFiles.ReadFile(path)
+	if err != nil {
+		return nil, err
+	}
+	content, err := bimg.Resize(svg, bimg.Options{Type: bimg.JPEG, Quality: sceneQuality, Width: width})
+	if err != nil {
+		return nil, fmt.Errorf("rasterize scene: path=%s: %w", path, err)
+	}
+	return content, nil
 }

@@ -2,6 +2,7 @@ package seed
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -28,19 +29,26 @@ type demoGallery struct {
 
 func (s *seeder) seedGallery(ctx context.Context, coupleID uuid.UUID, weddingDate time.Time, gallery demoGallery) error {
 	service := s.services.Photos
-	sources := s.photoSources[int(gallery.startFraction*float64(len(s.photoSources))):]
+	sources := s.scheduleSources(weddingDate)[int(gallery.startFraction*float64(len(s.photoSources))):]
+	sources = sources[:min(len(sources), gallery.maxPhotoCount)]
 
 	s.clock.Set(weddingDate.AddDate(0, 0, uploadDaysAfterWedding))
 	batch, err := service.OpenBatch(ctx, coupleID)
 	if err != nil {
 		return err
 	}
-	photoIDs, err := uploadPhotos(ctx, service, batch.ID, sources[:min(len(sources), gallery.maxPhotoCount)])
+	photoIDs, err := uploadPhotos(ctx, service, batch.ID, sources)
 	if err != nil {
 		return err
 	}
 	if _, err := service.PublishBatch(ctx, batch.ID); err != nil {
 		return err
+	}
+	// Only a drawn scene is a cover. None of those is rejected, so photoIDs has the same indexes.
+	if index := slices.IndexFunc(sources, func(source photoSource) bool { return source.isCover }); index >= 0 {
+		if _, err := s.services.Couples.SetCover(ctx, coupleID, photoIDs[index]); err != nil {
+			return err
+		}
 	}
 
 	s.clock.Set(weddingDate.AddDate(0, 0, selectionDaysAfterWedding))

@@ -46,6 +46,8 @@ type seeder struct {
 	language     string
 	// optionIDByName is keyed by the English name of an album option.
 	optionIDByName map[string]uuid.UUID
+	// products has the order of demoProducts.
+	products []store.Product
 }
 
 // Run seeds the database of deps. It wires its own server, with a clock that it can move.
@@ -79,6 +81,9 @@ func Run(ctx context.Context, settings config.Config, deps app.Dependencies, opt
 		return err
 	}
 	if s.photoSources, err = loadPhotoSources(options.PhotosDir); err != nil {
+		return err
+	}
+	if err := s.seedProducts(ctx); err != nil {
 		return err
 	}
 	for _, demo := range demoCouples {

@@ -1,11 +1,13 @@
 package seed_test
 
 import (
+	"fmt"
 	"log/slog"
 	"net/http"
 	"os"
 	"path/filepath"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -15,6 +17,7 @@ import (
 	"duvak/server/internal/api/openapi"
 	"duvak/server/internal/apitest"
 	"duvak/server/internal/app"
+	"duvak/server/internal/media/mediatest"
 )
 
 // runSeed returns the seeded couples by the name of their first partner.
@@ -127,4 +130,38 @@ func TestSeedHasAThreadInEachStatusAndOneUnreadReply(t *testing.T) {
 	assert.Equal(t, []openapi.ThreadStatus{"answered", "open", "closed"}, statuses)
 	assert.Equal(t, openapi.Badges{UnreadNotificationCount: 1, UnreadReplyCount: 1},
 		apitest.Decode[openapi.Badges](client.Get("/badges"), http.StatusOK))
+}
+
+func TestPhotosAreSplitIntoScenesOnTheWeddingDayAndStayUpright(t *testing.T) {
+	t.Parallel()
+	server, photosDir := apitest.StartServer(t), t.TempDir()
+	for index := range 4 {
+		content := mediatest.EncodeJPEG(t, mediatest.Options{Orientation: 6, CaptureTime: "2020:01:01 10:00:00"})
+		require.NoError(t, os.WriteFile(filepath.Join(photosDir, fmt.Sprintf("%d.jpg", index)), content, 0o600))
+	}
+
+	couples, err := runSeed(t, server, seed.Options{PhotosDir: photosDir})
+
+	require.NoError(t, err)
+	elif := couples["Elif"]
+	var scenes []string
+	for _, photo := range server.Staff.ListPhotos(apitest.Couple{Path: "/couples/" + elif.ID.String()}, "") {
+		scenes = append(scenes, *photo.Scene)
+		assert.Equal(t, elif.WeddingDate.String(), photo.CapturedAt.In(server.Settings.Studio.TimeZone).Format(time.DateOnly))
+		assert.Equal(t, mediatest.DefaultHeight, photo.Width)
+	}
+	assert.Equal(t, []string{"Getting ready", "Portraits", "Ceremony", "Reception"}, scenes)
+}
+
+func TestSeedHasAnOrderInEachStatus(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	_, err := runQuickSeed(t, server, "")
+	require.NoError(t, err)
+
+	var statuses []openapi.OrderStatus
+	for _, order := range apitest.Decode[openapi.OrderPage](server.Staff.Get("/orders"), http.StatusOK).Items {
+		statuses = append(statuses, order.Status)
+	}
+	assert.Equal(t, []openapi.OrderStatus{"placed", "confirmed", "in_production", "shipped", "cancelled"}, statuses)
 }

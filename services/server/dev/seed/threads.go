@@ -73,19 +73,14 @@ var (
 )
 
 // seedConversations adds a couple's threads, and then marks its old notifications as read.
-func (s *seeder) seedConversations(ctx context.Context, coupleID uuid.UUID, demos []demoThread) error {
-	account, err := s.store.GetAccountByCouple(ctx, coupleID)
-	if err != nil {
-		return err
-	}
-	couple := auth.Identity{AccountID: account.ID, Role: store.RoleCouple, Scope: store.Scope{CoupleID: &coupleID}}
+func (s *seeder) seedConversations(ctx context.Context, couple auth.Identity, demos []demoThread) error {
 	for _, demo := range demos {
 		if err := s.seedThread(ctx, couple, demo); err != nil {
 			return err
 		}
 	}
-	_, err = s.store.Pool.Exec(ctx, `UPDATE notifications SET is_read = true WHERE couple_id = $1 AND sent_at < $2`,
-		coupleID, s.now.Add(-readNotificationAge))
+	_, err := s.store.Pool.Exec(ctx, `UPDATE notifications SET is_read = true WHERE couple_id = $1 AND sent_at < $2`,
+		couple.Scope.CoupleID, s.now.Add(-readNotificationAge))
 	return err
 }
 
