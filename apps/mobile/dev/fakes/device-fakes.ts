@@ -13,8 +13,8 @@ import {
   FakeExternalLinks,
   FakeHaptics,
   FakeShortcuts,
-  FakeTokenStorage,
 } from './fake-services';
+import { FakeTokenStorage } from './fake-token-storage';
 
 /** The fakes that are not components, so that end-to-end tests can import their types. */
 export function createDeviceFakes() {

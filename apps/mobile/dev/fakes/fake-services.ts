@@ -8,29 +8,10 @@ import type {
   Shortcut,
   ShortcutId,
   Shortcuts,
-  TokenStorage,
 } from '../../src/services/device-services';
 import { createBufferedEmitter } from '../../src/utils/buffered-emitter';
 
 export type { StartedUpload } from './fake-media-services';
-
-export class FakeTokenStorage implements TokenStorage {
-  token: string | null = null;
-
-  loadToken() {
-    return Promise.resolve(this.token);
-  }
-
-  saveToken(token: string) {
-    this.token = token;
-    return Promise.resolve();
-  }
-
-  deleteToken() {
-    this.token = null;
-    return Promise.resolve();
-  }
-}
 
 export class FakeHaptics implements Haptics {
   readonly played: HapticFeedback[] = [];

@@ -11,7 +11,7 @@ const PERSISTED_FIELDS = {
   photoLibrary: ['isPermissionGranted'],
   push: ['permission', 'promptResult', 'token', 'badgeCount'],
   shortcuts: ['items'],
-  tokenStorage: ['token'],
+  tokenStorage: ['token', 'protectedToken', 'biometryType', 'promptResult'],
 } as const satisfies { [Name in keyof PreviewFakes]?: (keyof PreviewFakes[Name])[] };
 
 type ServiceName = keyof typeof PERSISTED_FIELDS;

@@ -4,7 +4,8 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
 
-import { SignInScreen } from '../screens/auth/SignInScreen';
+import { BiometricsOfferSheet } from '../components/auth/BiometricsOfferSheet';
+import { AuthScreen } from '../screens/auth/AuthScreen';
 import { CoupleTabs } from './CoupleTabs';
 import { accountScreens } from './groups/account-screens';
 import { photoScreens } from './groups/photo-screens';
@@ -29,7 +30,7 @@ export function RootNavigator({ role }: { role: Role | undefined }) {
     <NavigationContainer documentTitle={{ enabled: false }} theme={THEME}>
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-          {!role && <Stack.Screen component={SignInScreen} name="SignIn" />}
+          {!role && <Stack.Screen component={AuthScreen} name="SignIn" />}
           {role === 'couple' && (
             <>
               <Stack.Screen component={CoupleTabs} name="CoupleTabs" />
@@ -51,6 +52,7 @@ export function RootNavigator({ role }: { role: Role | undefined }) {
             </>
           )}
         </Stack.Navigator>
+        {role && <BiometricsOfferSheet />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

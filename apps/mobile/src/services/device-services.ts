@@ -9,16 +9,10 @@ import type {
   ShareSheet,
 } from './media-services';
 import type { PushService } from './push-service';
+import type { TokenStorage } from './token-storage';
 
 export type * from './media-services';
 export type * from './push-service';
-
-/** Holds the session token in the platform's secure storage. */
-export interface TokenStorage {
-  loadToken(): Promise<string | null>;
-  saveToken(token: string): Promise<void>;
-  deleteToken(): Promise<void>;
-}
 
 export type HapticFeedback = 'selection' | 'success' | 'warning';
 

@@ -1,65 +1,164 @@
 import type { Session } from '@duvak/api-types';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { t as translate } from 'i18next';
 import { createStore } from 'zustand';
 
-import type { TokenStorage } from '../services/device-services';
+import {
+  PromptCancelledError,
+  type BiometryType,
+  type TokenStorage,
+} from '../services/token-storage';
+import {
+  createSessionStorage,
+  type BiometricsPreference,
+  type SessionDetails,
+} from './session-storage';
+import { showToast } from './toast-store';
 
-const SESSION_KEY = 'session';
-
-type SessionDetails = Omit<Session, 'token'>;
+/** A stored session whose token needs biometrics. */
+export interface LockedSession extends SessionDetails {
+  /** Why the last attempt did not unlock it. Absent before the first attempt. */
+  unlockFailure?: 'cancelled' | 'failed' | 'invalidated';
+}
 
 interface SessionState {
   isRestored: boolean;
+  /** Null while signed out or locked. */
   session: Session | null;
+  lockedSession: LockedSession | null;
   /** True if the last session ended without the user signing out. */
   isExpired: boolean;
+  biometryType: BiometryType | null;
+  isBiometricsEnabled: boolean;
+  /** True from an account's first sign-in on a phone with biometrics until the user answers. */
+  isBiometricsOffered: boolean;
   restoreSession: () => Promise<void>;
+  unlockSession: () => Promise<void>;
   startSession: (session: Session) => Promise<void>;
   endSession: (reason: 'signedOut' | 'expired') => Promise<void>;
+  refreshBiometryType: () => Promise<void>;
+  /** Enabling prompts for biometrics. If it rejects, the session stays stored as it was. */
+  setBiometricsEnabled: (isEnabled: boolean) => Promise<void>;
+  declineBiometrics: () => Promise<void>;
 }
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
-/** The token is kept in `tokenStorage` and the rest of the session in app storage. */
+function hasExpired({ expiresAt }: SessionDetails) {
+  return Date.parse(expiresAt) <= Date.now();
+}
+
 export function createSessionStore(tokenStorage: TokenStorage) {
-  async function loadSession(): Promise<Session | null> {
-    const storedDetails = await AsyncStorage.getItem(SESSION_KEY);
-    if (storedDetails === null) {
-      // The iOS Keychain survives an uninstall, so it can hold an earlier installation's token.
-      await tokenStorage.deleteToken();
-      return null;
+  const storage = createSessionStorage(tokenStorage);
+
+  /** Stores a new session's token as `preference` asks, and resolves with the preference in effect. */
+  async function saveToken(session: Session, preference: BiometricsPreference) {
+    if (preference !== 'enabled') {
+      await tokenStorage.saveToken(session.token);
+      return preference;
     }
-    const token = await tokenStorage.loadToken();
-    return token === null ? null : { ...(JSON.parse(storedDetails) as SessionDetails), token };
+    try {
+      await tokenStorage.saveProtectedToken(session.token);
+      return preference;
+    } catch {
+      // Removed biometrics or a cancelled prompt must not block a correct password.
+      await storage.unprotectToken(session);
+      showToast(translate('biometrics.turnedOff'), 'warning');
+      return 'disabled';
+    }
   }
 
-  return createStore<SessionState>((set, get) => ({
-    isRestored: false,
-    session: null,
-    isExpired: false,
-
-    restoreSession: async () => {
-      // Unreadable storage leads to Sign-in, which overwrites it.
-      const session = await loadSession().catch(() => null);
-      if (session && Date.parse(session.expiresAt) <= Date.now()) {
-        await get().endSession('expired');
-      } else {
-        set({ session });
+  return createStore<SessionState>((set, get) => {
+    async function loadSession() {
+      const details = await storage.loadDetails();
+      if (!details) return;
+      if (hasExpired(details)) return get().endSession('expired');
+      if ((await storage.loadPreference(details)) === 'enabled') {
+        return set({ lockedSession: details, isBiometricsEnabled: true });
       }
-      set({ isRestored: true });
-    },
+      const token = await tokenStorage.loadToken();
+      if (token !== null) set({ session: { ...details, token } });
+    }
 
-    startSession: async (session) => {
-      const { token, ...details } = session;
-      await tokenStorage.saveToken(token);
-      await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(details));
-      set({ session, isExpired: false });
-    },
+    return {
+      isRestored: false,
+      session: null,
+      lockedSession: null,
+      isExpired: false,
+      biometryType: null,
+      isBiometricsEnabled: false,
+      isBiometricsOffered: false,
 
-    endSession: async (reason) => {
-      set({ session: null, isExpired: reason === 'expired' });
-      // Either deletion prevents a restore, so one failure is harmless.
-      await Promise.allSettled([AsyncStorage.removeItem(SESSION_KEY), tokenStorage.deleteToken()]);
-    },
-  }));
+      restoreSession: async () => {
+        // Unreadable storage leads to Sign-in, which overwrites it.
+        await Promise.allSettled([loadSession(), get().refreshBiometryType()]);
+        set({ isRestored: true });
+      },
+
+      unlockSession: async () => {
+        const { lockedSession } = get();
+        if (!lockedSession) return;
+        const [result] = await Promise.allSettled([tokenStorage.loadProtectedToken()]);
+        if (get().lockedSession !== lockedSession) return;
+
+        const { account, expiresAt } = lockedSession;
+        if (hasExpired(lockedSession)) {
+          await get().endSession('expired');
+        } else if (result.status === 'rejected') {
+          const isCancelled = result.reason instanceof PromptCancelledError;
+          set({
+            lockedSession: {
+              ...lockedSession,
+              unlockFailure: isCancelled ? 'cancelled' : 'failed',
+            },
+          });
+        } else if (result.value === null) {
+          set({ lockedSession: { ...lockedSession, unlockFailure: 'invalidated' } });
+        } else {
+          set({ session: { account, expiresAt, token: result.value }, lockedSession: null });
+        }
+      },
+
+      startSession: async (session) => {
+        // A locked session, which can be another account's, must not leave its token behind.
+        await storage.deleteSession();
+        const preference = await saveToken(session, await storage.loadPreference(session));
+        await Promise.all([storage.saveDetails(session), get().refreshBiometryType()]);
+        set({
+          session,
+          lockedSession: null,
+          isExpired: false,
+          isBiometricsEnabled: preference === 'enabled',
+          isBiometricsOffered: preference === null && get().biometryType !== null,
+        });
+      },
+
+      endSession: async (reason) => {
+        set({
+          session: null,
+          lockedSession: null,
+          isExpired: reason === 'expired',
+          isBiometricsOffered: false,
+        });
+        await storage.deleteSession();
+      },
+
+      refreshBiometryType: async () => {
+        set({ biometryType: await tokenStorage.getBiometryType().catch(() => null) });
+      },
+
+      setBiometricsEnabled: async (isEnabled) => {
+        const { session } = get();
+        if (!session) return;
+        await (isEnabled ? storage.protectToken(session) : storage.unprotectToken(session));
+        set({ isBiometricsEnabled: isEnabled, isBiometricsOffered: false });
+      },
+
+      declineBiometrics: async () => {
+        const { session, isBiometricsOffered } = get();
+        if (!session || !isBiometricsOffered) return;
+        set({ isBiometricsOffered: false });
+        await storage.savePreference(session, 'disabled');
+      },
+    };
+  });
 }

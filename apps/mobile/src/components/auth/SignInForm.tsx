@@ -15,7 +15,7 @@ import { getErrorMessage } from '../../i18n/error-message';
 import { hasErrorCode } from '../../services/api-error';
 import { formatCountdown } from '../../utils/dates';
 import { phoneSchema } from '../../utils/field-schemas';
-import { parsePhoneE164 } from '../../utils/phone';
+import { maskPhoneInput, parsePhoneE164 } from '../../utils/phone';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { FormPasswordField } from '../form/FormPasswordField';
@@ -26,12 +26,12 @@ const signInSchema = z.object({
   password: z.string().min(1, { error: () => translate('auth.passwordRequired') }),
 });
 
-export function SignInForm() {
+export function SignInForm({ initialPhoneE164 = '' }: { initialPhoneE164?: string }) {
   const { t } = useTranslation();
   const signIn = useSignIn();
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { phone: '', password: '' },
+    defaultValues: { phone: maskPhoneInput(initialPhoneE164), password: '' },
   });
   const [failure, setFailure] = useState<Error | null>(null);
 

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { AuthFrame } from '../../components/auth/AuthFrame';
 import { SignInForm } from '../../components/auth/SignInForm';
+import { UnlockButton } from '../../components/auth/UnlockButton';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ContactStudioSheet } from '../../components/settings/ContactStudioSheet';
@@ -12,13 +13,18 @@ import { useAppScope } from '../../stores/app-scope';
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const isExpired = useStore(useAppScope().sessionStore, (state) => state.isExpired);
+  const { isExpired, lockedSession } = useStore(useAppScope().sessionStore);
+  const unlockFailure = lockedSession?.unlockFailure;
   const [isContactOpen, setIsContactOpen] = useState(false);
 
   return (
-    <AuthFrame message={t('auth.hint')} title={t('auth.title')}>
+    <AuthFrame message={t(lockedSession ? 'auth.lockedHint' : 'auth.hint')} title={t('auth.title')}>
       {isExpired && <Banner icon={Info} message={t('errors.unauthenticated')} />}
-      <SignInForm />
+      {unlockFailure && unlockFailure !== 'cancelled' && (
+        <Banner icon={Info} message={t(`biometrics.unlock.${unlockFailure}`)} tint="warning" />
+      )}
+      <SignInForm initialPhoneE164={lockedSession?.account.username} />
+      {lockedSession && unlockFailure !== 'invalidated' && <UnlockButton />}
       <Button
         isCompact
         label={t('auth.forgotPassword')}

@@ -123,8 +123,7 @@ function toPushToken({ type, data }: Notifications.DevicePushToken): PushToken {
   return { token: String(data), platform: type === 'ios' ? 'ios' : 'android' };
 }
 
-/** Android puts FCM's data in `content.data`. iOS puts APNs' custom keys in `trigger.payload`. */
-function parseMessage({ request: { content, trigger } }: Notifications.Notification) {
-  const payload = trigger && 'payload' in trigger ? trigger.payload : undefined;
-  return messageSchema.safeParse({ ...payload, ...content.data }).data;
+/** The server sends the data under the key `body`, which the library exposes as `content.data`. */
+function parseMessage({ request }: Notifications.Notification) {
+  return messageSchema.safeParse(request.content.data).data;
 }
