@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { AccountCard } from '../../components/settings/AccountCard';
+import { BiometricsRow } from '../../components/settings/BiometricsRow';
 import { ChangePasswordRow } from '../../components/settings/ChangePasswordRow';
 import { ContactStudioRow } from '../../components/settings/ContactStudioRow';
 import { LanguageRow } from '../../components/settings/LanguageRow';
@@ -28,6 +29,7 @@ export function MoreScreen() {
         <SectionLabel>{t('settings.preferences')}</SectionLabel>
         <RowGroup>
           <LanguageRow />
+          <BiometricsRow />
         </RowGroup>
         <SectionLabel>{t('settings.account')}</SectionLabel>
         <RowGroup>

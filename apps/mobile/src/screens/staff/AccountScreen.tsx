@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { AccountCard } from '../../components/settings/AccountCard';
+import { BiometricsRow } from '../../components/settings/BiometricsRow';
 import { ChangePasswordRow } from '../../components/settings/ChangePasswordRow';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { SignOutRow } from '../../components/settings/SignOutRow';
@@ -20,6 +21,7 @@ export function AccountScreen() {
         <AccountCard name={account.staffName} />
         <RowGroup>
           <LanguageRow />
+          <BiometricsRow />
           <ChangePasswordRow />
           <SignOutRow />
         </RowGroup>

@@ -153,3 +153,37 @@ describe('a cold start with biometric unlock', () => {
     expect(keychain).toMatchObject({ protectedToken: null, promptCount: 0 });
   });
 });
+
+describe('the setting', () => {
+  it('turns biometric unlock off for a couple', async () => {
+    const keychain = await renderLockedApp({});
+    await pressControl('More', 'tab');
+    expect(await screen.findByRole('switch', { name: 'Face ID' })).toBeChecked();
+
+    await pressControl('Face ID', 'switch');
+
+    expect(
+      await screen.findByRole('switch', { name: 'Face ID', checked: false }),
+    ).toBeOnTheScreen();
+    expect(keychain).toMatchObject({ token: 'couple-token', protectedToken: null });
+  });
+
+  it('turns biometric unlock on for staff', async () => {
+    const { services } = await renderApp({ role: 'staff', services: createServices() });
+    await pressControl('Account');
+
+    await pressControl('Face ID', 'switch');
+
+    expect(await screen.findByRole('switch', { name: 'Face ID', checked: true })).toBeOnTheScreen();
+    expect(services.tokenStorage).toMatchObject({ token: null, protectedToken: 'staff-token' });
+  });
+
+  it('is disabled, with the reason, on a phone without biometrics', async () => {
+    await renderApp({ role: 'couple' });
+
+    await pressControl('More', 'tab');
+
+    expect(await screen.findByRole('switch', { name: 'Biometric unlock' })).toBeDisabled();
+    expect(screen.getByText(/First set up a face or fingerprint/)).toBeOnTheScreen();
+  });
+});

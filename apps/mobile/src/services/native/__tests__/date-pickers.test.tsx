@@ -14,8 +14,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
-jest.mock('../../../hooks/use-connection', () => ({ useIsOffline: () => false }));
-
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
 const JUST_AFTER_MIDNIGHT = new Date(2027, 6, 3, 0, 5);
 
