@@ -63,9 +63,10 @@ export const gradients = {
   /** Over a photo, from top to bottom, so that white text at both ends is legible. */
   photoScrim: [
     { offset: 0, color: '#000000', opacity: 0.35 },
-    { offset: 0.35, color: '#000000', opacity: 0 },
-    { offset: 0.55, color: '#000000', opacity: 0.1 },
-    { offset: 1, color: '#000000', opacity: 0.75 },
+    { offset: 0.3, color: '#000000', opacity: 0 },
+    { offset: 0.5, color: '#000000', opacity: 0.12 },
+    { offset: 0.75, color: '#000000', opacity: 0.55 },
+    { offset: 1, color: '#000000', opacity: 0.8 },
   ],
   /** Behind the drawing of an album or a product. */
   showcase: [

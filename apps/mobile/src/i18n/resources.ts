@@ -1,3 +1,4 @@
+import enAddresses from './locales/en/addresses.json';
 import enAlbum from './locales/en/album.json';
 import enAuth from './locales/en/auth.json';
 import enBiometrics from './locales/en/biometrics.json';
@@ -12,9 +13,13 @@ import enGuide from './locales/en/guide.json';
 import enHome from './locales/en/home.json';
 import enMessages from './locales/en/messages.json';
 import enNotifications from './locales/en/notifications.json';
+import enOrders from './locales/en/orders.json';
+import enProducts from './locales/en/products.json';
 import enSettings from './locales/en/settings.json';
+import enShop from './locales/en/shop.json';
 import enSongs from './locales/en/songs.json';
 import enUpload from './locales/en/upload.json';
+import trAddresses from './locales/tr/addresses.json';
 import trAlbum from './locales/tr/album.json';
 import trAuth from './locales/tr/auth.json';
 import trBiometrics from './locales/tr/biometrics.json';
@@ -29,7 +34,10 @@ import trGuide from './locales/tr/guide.json';
 import trHome from './locales/tr/home.json';
 import trMessages from './locales/tr/messages.json';
 import trNotifications from './locales/tr/notifications.json';
+import trOrders from './locales/tr/orders.json';
+import trProducts from './locales/tr/products.json';
 import trSettings from './locales/tr/settings.json';
+import trShop from './locales/tr/shop.json';
 import trSongs from './locales/tr/songs.json';
 import trUpload from './locales/tr/upload.json';
 
@@ -40,6 +48,7 @@ export type Language = (typeof languages)[number];
 export const resources = {
   en: {
     translation: {
+      addresses: enAddresses,
       album: enAlbum,
       auth: enAuth,
       biometrics: enBiometrics,
@@ -54,13 +63,17 @@ export const resources = {
       home: enHome,
       messages: enMessages,
       notifications: enNotifications,
+      orders: enOrders,
+      products: enProducts,
       settings: enSettings,
+      shop: enShop,
       songs: enSongs,
       upload: enUpload,
     },
   },
   tr: {
     translation: {
+      addresses: trAddresses,
       album: trAlbum,
       auth: trAuth,
       biometrics: trBiometrics,
@@ -75,7 +88,10 @@ export const resources = {
       home: trHome,
       messages: trMessages,
       notifications: trNotifications,
+      orders: trOrders,
+      products: trProducts,
       settings: trSettings,
+      shop: trShop,
       songs: trSongs,
       upload: trUpload,
     },

@@ -1,5 +1,4 @@
-import { colors, radii, sizes, spacing } from '@duvak/theme';
-import { coverSwatches, type CoverSwatchName } from '@duvak/theme/src/cover-swatches';
+import { colors, radii, sizes, spacing, coverSwatches, type CoverSwatchName } from '@duvak/theme';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

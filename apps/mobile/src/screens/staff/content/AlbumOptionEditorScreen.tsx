@@ -1,5 +1,5 @@
 import { inputLimits, type AlbumOptionKind } from '@duvak/api-types';
-import { coverSwatches } from '@duvak/theme/src/cover-swatches';
+import { coverSwatches } from '@duvak/theme';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t as translate } from 'i18next';
 import { useController, useForm, useWatch } from 'react-hook-form';
