@@ -13,6 +13,7 @@ import {
   FakeExternalLinks,
   FakeHaptics,
   FakeShortcuts,
+  FakeWakeLock,
 } from './fake-services';
 import { FakeTokenStorage } from './fake-token-storage';
 
@@ -32,5 +33,6 @@ export function createDeviceFakes() {
     shareSheet: new FakeShareSheet(),
     shortcuts: new FakeShortcuts(),
     tokenStorage: new FakeTokenStorage(),
+    wakeLock: new FakeWakeLock(),
   };
 }

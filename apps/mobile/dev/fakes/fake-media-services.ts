@@ -15,9 +15,14 @@ import type {
 export class FakeImagePicker implements ImagePicker {
   /** The result of the next pick. */
   images: PickedImage[] = [];
+  readonly releasedImages: PickedImage[] = [];
 
   pickImages() {
     return Promise.resolve(this.images);
+  }
+
+  releaseImage(image: PickedImage) {
+    this.releasedImages.push(image);
   }
 }
 

@@ -8,6 +8,7 @@ import type {
   Shortcut,
   ShortcutId,
   Shortcuts,
+  WakeLock,
 } from '../../src/services/device-services';
 import { createBufferedEmitter } from '../../src/utils/buffered-emitter';
 
@@ -105,5 +106,14 @@ export class FakeShortcuts implements Shortcuts {
   /** Before the app renders, this is a cold start. */
   openShortcut(id: ShortcutId) {
     this.emitter.emit(id);
+  }
+}
+
+export class FakeWakeLock implements WakeLock {
+  holderCount = 0;
+
+  runAwake(task: () => Promise<void>) {
+    this.holderCount++;
+    return task().finally(() => this.holderCount--);
   }
 }

@@ -15,6 +15,7 @@ const imagePicker: ImagePicker = {
       };
       input.click();
     }),
+  releaseImage: ({ uri }) => URL.revokeObjectURL(uri),
 };
 
 const fileTransfer: FileTransfer = {

@@ -39,6 +39,11 @@ export interface Connectivity {
   subscribe(listener: (hasNetwork: boolean) => void): () => void;
 }
 
+export interface WakeLock {
+  /** Keeps the screen on during `task`, because the system suspends a locked phone's app. */
+  runAwake(task: () => Promise<void>): Promise<void>;
+}
+
 export interface DatePickerProps {
   title: string;
   isOpen: boolean;
@@ -88,4 +93,5 @@ export interface DeviceServices {
   shareSheet: ShareSheet;
   shortcuts: Shortcuts;
   tokenStorage: TokenStorage;
+  wakeLock: WakeLock;
 }

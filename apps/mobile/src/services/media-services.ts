@@ -7,6 +7,8 @@ export interface PickedImage {
 export interface ImagePicker {
   /** Opens the system picker. Resolves with no images if the user cancels. */
   pickImages(options: { isMultiple: boolean }): Promise<PickedImage[]>;
+  /** Frees the storage of the picker's copy. The photo stays in the phone's library. */
+  releaseImage(image: PickedImage): void;
 }
 
 export interface ImageResizer {

@@ -33,7 +33,7 @@ function createUploadStore(scope: AccountScope) {
   async function runActivity(coupleId: string, activity: UploadActivity, run: () => Promise<void>) {
     if (getUpload(coupleId).activity) return;
     updateUpload(coupleId, { activity });
-    await run().catch(showErrorToast);
+    await services.wakeLock.runAwake(run).catch(showErrorToast);
     updateUpload(coupleId, { activity: undefined });
   }
 
@@ -108,6 +108,7 @@ function createUploadStore(scope: AccountScope) {
         signal,
       });
       updateFiles(coupleId, isThisFile, { status });
+      services.imagePicker.releaseImage(file.image);
     } catch (error) {
       if (!signal.aborted) updateFiles(coupleId, isThisFile, { status: 'failed', error });
     }
@@ -145,7 +146,9 @@ function createUploadStore(scope: AccountScope) {
       if (!hasErrorCode(error, 'not_found') && !hasErrorCode(error, 'batch_published')) throw error;
       showToast(t('upload.alreadyClosed'), 'warning');
     }
+    const unsentFiles = getUpload(coupleId).files.filter(isRetryable);
     setUpload(coupleId, { files: [] });
+    unsentFiles.forEach(({ image }) => services.imagePicker.releaseImage(image));
     refreshAfterBatchClosed(coupleId);
   }
 

@@ -1,3 +1,5 @@
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 
 import type { ImagePicker, PickedImage } from '../device-services';
@@ -21,6 +23,13 @@ export const imagePicker: ImagePicker = {
       throw new Error(`image picker failed: errorCode=${errorCode} errorMessage=${errorMessage}`);
     }
     return assets.map(toPickedImage);
+  },
+
+  releaseImage({ uri }) {
+    // On Android the library copies only content: URIs. A file: URI is the user's original.
+    const isCopy = Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri);
+    const file = new File(uri);
+    if (isCopy && file.exists) file.delete();
   },
 };
 

@@ -16,6 +16,7 @@ import { createPushService } from './push-notification-service';
 import { shareSheet } from './share-sheet-service';
 import { createShortcuts } from './shortcuts-service';
 import { tokenStorage } from './token-storage-service';
+import { wakeLock } from './wake-lock-service';
 
 export const nativeServices: DeviceServices = {
   clipboard,
@@ -32,4 +33,5 @@ export const nativeServices: DeviceServices = {
   shareSheet,
   shortcuts: createShortcuts(),
   tokenStorage,
+  wakeLock,
 };

@@ -53,7 +53,7 @@ async function startUpload(fileCount: number, api = createUploadApi()) {
     }
   }
 
-  return { api, uploads, findUpload, respondInOrder };
+  return { api, services, uploads, findUpload, respondInOrder };
 }
 
 describe('uploading', () => {
@@ -63,6 +63,23 @@ describe('uploading', () => {
 
     expect(await screen.findAllByText('5 photos published')).not.toHaveLength(0);
     expect(api.listRequests(PUBLISH_ROUTE)).toHaveLength(1);
+  });
+
+  it('keeps the screen on until the upload ends', async () => {
+    const { services, respondInOrder } = await startUpload(1);
+    expect(services.wakeLock.holderCount).toBe(1);
+
+    await respondInOrder([createResponse()]);
+
+    await waitFor(() => expect(services.wakeLock.holderCount).toBe(0));
+  });
+
+  it('releases an uploaded file and keeps a failed one for the retry', async () => {
+    const { services, respondInOrder } = await startUpload(2);
+
+    await respondInOrder([createResponse(), PROXY_ERROR]);
+
+    expect(services.imagePicker.releasedImages).toMatchObject([{ filename: '1.jpg' }]);
   });
 
   it('opens no batch when the picker is cancelled', async () => {
