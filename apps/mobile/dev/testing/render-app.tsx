@@ -8,6 +8,7 @@ import { hideToast } from '../../src/stores/toast-store';
 import { createFakeServices, type FakeServices } from '../fakes';
 import { createSession } from './factories/sessions';
 import { FakeApi } from './fake-api';
+import { installFakeWebSocket } from './fake-web-socket';
 
 export const API_URL = 'https://api.example';
 
@@ -18,13 +19,14 @@ interface RenderAppOptions {
   services?: FakeServices;
 }
 
-/** Renders the whole app in English, with fake device services and a fake API. */
+/** Renders the whole app in English, with fake device services and a fake API and socket. */
 export async function renderApp({
   role,
   api = new FakeApi(),
   services = createFakeServices(),
 }: RenderAppOptions = {}) {
   jest.spyOn(globalThis, 'fetch').mockImplementation((request) => api.fetch(request as Request));
+  const sockets = installFakeWebSocket();
   hideToast();
   await i18next.changeLanguage('en');
   if (role) {
@@ -33,7 +35,7 @@ export async function renderApp({
 
   render(<App apiUrl={API_URL} services={services} />);
   await screen.findAllByRole('heading');
-  return { api, services };
+  return { api, services, sockets };
 }
 
 /** Presses the last match, so a sheet's button wins over the button that opened the sheet. */

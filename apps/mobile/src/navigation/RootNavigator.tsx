@@ -3,8 +3,10 @@ import { colors } from '@duvak/theme';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { StackNavigationOptions } from '@react-navigation/stack';
+import { useState } from 'react';
 
 import { BiometricsOfferSheet } from '../components/auth/BiometricsOfferSheet';
+import { useIconBadgeReset } from '../hooks/use-push';
 import { AuthScreen } from '../screens/auth/AuthScreen';
 import { CoupleTabs } from './CoupleTabs';
 import { accountScreens } from './groups/account-screens';
@@ -13,6 +15,8 @@ import { coupleManagementScreens } from './groups/couple-management-screens';
 import { journeyScreens } from './groups/journey-screens';
 import { contentScreens } from './groups/content-screens';
 import { messageScreens } from './groups/message-screens';
+import { notificationScreens } from './groups/notification-screens';
+import { SessionEffects } from './SessionEffects';
 import { Stack } from './stack';
 import { StaffTabs } from './StaffTabs';
 
@@ -26,8 +30,15 @@ const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: 
 
 /** Registers only the screens of `role`, or Sign-in while there is none. */
 export function RootNavigator({ role }: { role: Role | undefined }) {
+  const [isReady, setIsReady] = useState(false);
+  useIconBadgeReset();
+
   return (
-    <NavigationContainer documentTitle={{ enabled: false }} theme={THEME}>
+    <NavigationContainer
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+      theme={THEME}
+    >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {!role && <Stack.Screen component={AuthScreen} name="SignIn" />}
@@ -48,10 +59,12 @@ export function RootNavigator({ role }: { role: Role | undefined }) {
             <>
               {accountScreens}
               {messageScreens}
+              {notificationScreens}
               {photoScreens}
             </>
           )}
         </Stack.Navigator>
+        {role && isReady && <SessionEffects />}
         {role && <BiometricsOfferSheet />}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -8,6 +8,7 @@ import type { CoupleManagementParamList } from './groups/couple-management-scree
 import type { JourneyParamList } from './groups/journey-screens';
 import type { ContentParamList } from './groups/content-screens';
 import type { MessageParamList } from './groups/message-screens';
+import type { NotificationParamList } from './groups/notification-screens';
 import type { StaffTabParamList } from './StaffTabs';
 
 /** The routes of the one stack. Each file in groups/ declares those of its feature. */
@@ -20,7 +21,8 @@ export type RootStackParamList = {
   CoupleManagementParamList &
   JourneyParamList &
   ContentParamList &
-  MessageParamList;
+  MessageParamList &
+  NotificationParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,

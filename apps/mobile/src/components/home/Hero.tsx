@@ -8,6 +8,7 @@ import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { countDaysBetween } from '../../utils/dates';
 import { countCharacters, formatPartnerNames } from '../../utils/text';
 import { Gradient } from '../Gradient';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { PhotoImage } from '../PhotoImage';
 import { Text } from '../Text';
 import { Veil } from '../Veil';
@@ -43,7 +44,9 @@ export function Hero({ couple, today }: HeroProps) {
       ) : (
         <Veil />
       )}
-      <HeroTopBar />
+      <HeroTopBar>
+        <NotificationBell variant="onPhoto" />
+      </HeroTopBar>
       {couple && <HeroCaption couple={couple} today={today} />}
     </View>
   );

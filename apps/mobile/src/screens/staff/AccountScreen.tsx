@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '../../components/Header';
+import { NotificationsRow } from '../../components/notifications/NotificationsRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -20,6 +21,7 @@ export function AccountScreen() {
       <ScrollContent>
         <AccountCard name={account.staffName} />
         <RowGroup>
+          <NotificationsRow />
           <LanguageRow />
           <BiometricsRow />
           <ChangePasswordRow />

@@ -1,0 +1,48 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+
+import { StackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { NotificationList } from '../../components/notifications/NotificationList';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useBadges } from '../../hooks/use-badges';
+import { useIsOffline } from '../../hooks/use-connection';
+import { useMarkAllNotificationsRead, useNotifications } from '../../hooks/use-notifications';
+import { showErrorToast, showToast } from '../../stores/toast-store';
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const query = useNotifications();
+  const unreadCount = useBadges().data?.unreadNotificationCount ?? 0;
+  const markAllRead = useMarkAllNotificationsRead();
+  const isOffline = useIsOffline();
+
+  const markAllButton = (
+    <IconButton
+      icon={CheckCheck}
+      isDisabled={isOffline || markAllRead.isPending}
+      label={t('notifications.markAllRead')}
+      onPress={() =>
+        markAllRead.mutate(undefined, {
+          onSuccess: () => showToast(t('notifications.allMarkedRead')),
+          onError: showErrorToast,
+        })
+      }
+    />
+  );
+  const header = (
+    <StackHeader
+      subtitle={unreadCount > 0 ? t('notifications.unreadCount', { count: unreadCount }) : ''}
+      title={t('notifications.title')}
+      trailing={unreadCount > 0 ? markAllButton : undefined}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <QueryView query={query}>
+        {(notifications) => <NotificationList notifications={notifications} query={query} />}
+      </QueryView>
+    </Screen>
+  );
+}
