@@ -17,6 +17,8 @@ import { contentScreens } from './groups/content-screens';
 import { messageScreens } from './groups/message-screens';
 import { notificationScreens } from './groups/notification-screens';
 import { SessionEffects } from './SessionEffects';
+import { shopScreens } from './groups/shop-screens';
+import { orderScreens } from './groups/order-screens';
 import { Stack } from './stack';
 import { StaffTabs } from './StaffTabs';
 
@@ -45,6 +47,7 @@ export function RootNavigator({ role }: { role: Role | undefined }) {
           {role === 'couple' && (
             <>
               <Stack.Screen component={CoupleTabs} name="CoupleTabs" />
+              {shopScreens}
               {journeyScreens}
             </>
           )}
@@ -58,6 +61,7 @@ export function RootNavigator({ role }: { role: Role | undefined }) {
           {role && (
             <>
               {accountScreens}
+              {orderScreens}
               {messageScreens}
               {notificationScreens}
               {photoScreens}

@@ -9,6 +9,8 @@ import type { JourneyParamList } from './groups/journey-screens';
 import type { ContentParamList } from './groups/content-screens';
 import type { MessageParamList } from './groups/message-screens';
 import type { NotificationParamList } from './groups/notification-screens';
+import type { ShopParamList } from './groups/shop-screens';
+import type { OrderParamList } from './groups/order-screens';
 import type { StaffTabParamList } from './StaffTabs';
 
 /** The routes of the one stack. Each file in groups/ declares those of its feature. */
@@ -22,7 +24,9 @@ export type RootStackParamList = {
   JourneyParamList &
   ContentParamList &
   MessageParamList &
-  NotificationParamList;
+  NotificationParamList &
+  ShopParamList &
+  OrderParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,
