@@ -1,20 +1,16 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
-import { ContactStudioSheet } from '../settings/ContactStudioSheet';
 
 export function RequestLinkButton() {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button label={t('deliveries.requestLink')} onPress={() => setIsOpen(true)} variant="text" />
-      <ContactStudioSheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('settings.contact.title')}
-      />
-    </>
-  );
+  const navigation = useNavigation();
+
+  function openRequest() {
+    const text = t('messages.request.newLinkText');
+    navigation.navigate('NewRequest', { category: 'delivery', text });
+  }
+
+  return <Button label={t('deliveries.requestLink')} onPress={openRequest} variant="text" />;
 }

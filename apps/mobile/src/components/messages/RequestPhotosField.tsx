@@ -31,7 +31,7 @@ export function RequestPhotosField({
           coupleId={coupleId}
           onChange={setPhotoIds}
           photoIds={photoIds}
-          tileSize={88}
+          tileSize={84}
         />
       )}
       <Button

@@ -9,6 +9,7 @@ import { AccountCard } from '../../components/settings/AccountCard';
 import { BiometricsRow } from '../../components/settings/BiometricsRow';
 import { ChangePasswordRow } from '../../components/settings/ChangePasswordRow';
 import { ContactStudioRow } from '../../components/settings/ContactStudioRow';
+import { DeleteAccountRow } from '../../components/settings/DeleteAccountRow';
 import { LanguageRow } from '../../components/settings/LanguageRow';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { WeddingRows } from '../../components/settings/WeddingRows';
@@ -36,6 +37,7 @@ export function MoreScreen() {
           <ChangePasswordRow />
           <ContactStudioRow />
           <SignOutRow />
+          <DeleteAccountRow />
         </RowGroup>
       </ScrollContent>
     </Screen>

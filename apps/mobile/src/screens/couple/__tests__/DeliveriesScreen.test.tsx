@@ -50,10 +50,11 @@ it('does not warn when 8 days remain', async () => {
   expect(screen.queryByText(/days left/)).not.toBeOnTheScreen();
 });
 
-it('offers to contact the studio about an expired link', async () => {
+it('starts a delivery request about an expired link', async () => {
   await renderLink({ state: 'expired', url: undefined, expiresAt: '2027-06-30' });
 
   await pressControl('Ask the studio for a new link');
 
-  expect(await screen.findByRole('button', { name: 'Message on WhatsApp' })).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: 'Delivery', checked: true })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue(/link has expired/);
 });
