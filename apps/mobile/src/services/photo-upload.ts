@@ -1,9 +1,11 @@
-import type { UploadResults } from '@duvak/api-types';
+import type { PhotoSummary, UploadResults } from '@duvak/api-types';
 
 import { ApiError, createNetworkError, createResponseError } from './api-error';
 import type { FileTransfer, FileUpload } from './device-services';
 
-interface PhotoUpload extends Omit<FileUpload, 'url' | 'fieldName'> {
+type ImageUpload = Omit<FileUpload, 'fieldName'>;
+
+interface PhotoUpload extends Omit<ImageUpload, 'url'> {
   apiUrl: string;
   batchId: string;
 }
@@ -14,19 +16,29 @@ export async function uploadPhoto(
   { apiUrl, batchId, ...upload }: PhotoUpload,
 ) {
   const url = `${apiUrl}/photo-batches/${batchId}/photos`;
-  const { status, body } = await fileTransfer
-    .uploadFile({ ...upload, url, fieldName: 'files' })
-    .catch(() => {
-      throw createNetworkError();
-    });
-
-  const json = parseJson(body);
-  const result = (json as Partial<UploadResults> | null)?.results?.[0];
+  const { status, json } = await postFile<UploadResults>(fileTransfer, { ...upload, url });
+  const result = json?.results?.[0];
   if (!result) throw createResponseError(status, json);
   if (result.uploadStatus === 'rejected') {
     throw new ApiError(result.errorCode ?? 'internal_error', status);
   }
   return result.uploadStatus;
+}
+
+/** Sends one file to a route that responds with the stored image. Rejects with an `ApiError`. */
+export async function uploadImage(fileTransfer: FileTransfer, upload: ImageUpload) {
+  const { status, json } = await postFile<PhotoSummary>(fileTransfer, upload);
+  if (!json?.thumbUrl) throw createResponseError(status, json);
+  return json as PhotoSummary;
+}
+
+async function postFile<Body>(fileTransfer: FileTransfer, upload: ImageUpload) {
+  const { status, body } = await fileTransfer
+    .uploadFile({ ...upload, fieldName: 'files' })
+    .catch(() => {
+      throw createNetworkError();
+    });
+  return { status, json: parseJson(body) as Partial<Body> | null };
 }
 
 /** Returns null for a body that is not JSON, such as the error page of a proxy. */
