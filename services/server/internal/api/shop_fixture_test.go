@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"duvak/server/internal/api/openapi"
 	"duvak/server/internal/apitest"
 )
@@ -96,4 +98,11 @@ func putOrderStatus(server *apitest.Server, order openapi.Order, status string) 
 
 func setOrderStatus(server *apitest.Server, order openapi.Order, status string) openapi.Order {
 	return apitest.Decode[openapi.Order](putOrderStatus(server, order, status), http.StatusOK)
+}
+
+// deleteRow deletes a record in SQL, to show what the schema itself allows.
+func deleteRow(t *testing.T, server *apitest.Server, table string, id uuid.UUID) error {
+	t.Helper()
+	_, err := server.Store.Pool.Exec(t.Context(), `DELETE FROM `+table+` WHERE id = $1`, id)
+	return err
 }
