@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '../../components/Header';
+import { NotificationsRow } from '../../components/notifications/NotificationsRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -30,6 +31,7 @@ export function MoreScreen() {
         <SectionLabel>{t('settings.preferences')}</SectionLabel>
         <RowGroup>
           <LanguageRow />
+          <NotificationsRow />
           <BiometricsRow />
         </RowGroup>
         <SectionLabel>{t('settings.account')}</SectionLabel>
