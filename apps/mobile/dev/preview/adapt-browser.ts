@@ -9,7 +9,11 @@ Object.assign(TextInput.State, {
 // react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({ remove: () => {} });
 
-// A phone draws no focus ring inside a text field, and no scrollbar that takes up width.
+// On a phone, text fields have no focus ring and grow with their text, and scrollbars take no width.
 const style = document.createElement('style');
-style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+style.textContent = `
+  input, textarea { outline: none }
+  textarea { field-sizing: content }
+  * { scrollbar-width: none }
+`;
 document.head.append(style);
