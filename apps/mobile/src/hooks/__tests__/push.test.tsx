@@ -13,6 +13,7 @@ import {
 } from '../../../dev/testing/fake-notifications';
 import { enterText, pressControl, renderApp } from '../../../dev/testing/render-app';
 import { findHeart } from '../../../dev/testing/render-gallery';
+import { createSessionStore } from '../../stores/session-store';
 
 function waitUntilRegistered(api: FakeApi, expected: object) {
   return waitFor(() =>
@@ -163,6 +164,19 @@ describe('receiving', () => {
 
     expect(await findHeart(1)).toBeOnTheScreen();
     expect(server.items).toMatchObject([{ read: true }]);
+  });
+
+  test('a push that starts a locked app opens its subject after the unlock', async () => {
+    const services = createFakeServices();
+    services.tokenStorage.biometryType = 'faceId';
+    const storedSession = createSessionStore(services.tokenStorage).getState();
+    await storedSession.startSession(createSession('couple'));
+    await storedSession.setBiometricsEnabled(true);
+    services.push.openMessage(createPushMessage());
+
+    await renderApp({ api: new FakeNotifications().api, services });
+
+    expect(await findHeart(1)).toBeOnTheScreen();
   });
 
   test('a push of another account is dropped at sign-in', async () => {
