@@ -5,7 +5,8 @@ import { ApiError } from './api-error';
 const STALE_TIME_MS = 30_000;
 const MAX_RETRY_COUNT = 1;
 
-export function createQueryClient() {
+/** While `isOffline` returns true, a failed query reports its error without a retry. */
+export function createQueryClient(isOffline = () => false) {
   return new QueryClient({
     defaultOptions: {
       queries: {
@@ -14,7 +15,10 @@ export function createQueryClient() {
         gcTime: Infinity,
         networkMode: 'always',
         retry: (retryCount, error) =>
-          retryCount < MAX_RETRY_COUNT && error instanceof ApiError && error.isTransient,
+          retryCount < MAX_RETRY_COUNT &&
+          error instanceof ApiError &&
+          error.isTransient &&
+          !isOffline(),
         retryDelay: 300,
       },
       mutations: { gcTime: 0, networkMode: 'always' },
