@@ -68,6 +68,8 @@ export class FakeGallery {
 
   setFavourite({ url, body }: RecordedRequest) {
     const photoId = url.pathname.split('/')[2] ?? '';
+    if (!this.photos.some(({ id }) => id === photoId))
+      return createProblemResponse(404, 'not_found');
     const otherIds = this.selection.favouritePhotoIds.filter((id) => id !== photoId);
     const { isFavourite } = body as FavouriteInput;
     if (isFavourite && otherIds.length >= this.selection.favouriteLimit) {

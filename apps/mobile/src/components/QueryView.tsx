@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsOffline } from '../hooks/use-connection';
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
 import { SkeletonCards } from './Skeleton';
@@ -12,8 +13,9 @@ interface QueryViewProps<Data> {
 
 /** Renders the loading, error or loaded state of `query`. Loaded data outlives a failed refetch. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+  const isOffline = useIsOffline();
   if (query.data !== undefined) return children(query.data);
-  if (!query.error) return skeleton ?? <SkeletonCards />;
+  if (!query.error && !isOffline) return skeleton ?? <SkeletonCards />;
   return (
     <ScrollContent>
       <ErrorState error={query.error} onRetry={() => void query.refetch()} />

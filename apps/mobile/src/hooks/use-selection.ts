@@ -1,19 +1,24 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { getErrorMessage } from '../i18n/error-message';
 import { readResponse } from '../services/api-client';
-import { ApiError } from '../services/api-error';
+import { ApiError, createNetworkError } from '../services/api-error';
+import { SELECTION_RECORD_NAME } from '../services/offline-storage';
 import { createPerSession, useAccountScope, type AccountScope } from '../stores/account-scope';
 import { useServices } from '../stores/app-scope';
 import {
   createSelectionStore,
   selectIsLocked,
+  type SelectionSnapshot,
   type SelectionState,
   type SelectionStore,
 } from '../stores/selection-store';
-import { showErrorToast, showToast } from '../stores/toast-store';
+import { showToast } from '../stores/toast-store';
 import { coupleKeys } from './use-couples';
+import { photoKeys } from './use-photos';
 
 export const selectionKeys = {
   detail: (coupleId: string) => ['selections', coupleId] as const,
@@ -21,9 +26,24 @@ export const selectionKeys = {
 
 const getStoresByCoupleId = createPerSession(() => new Map<string, SelectionStore>());
 
-function createConnectedStore({ api, queryClient, sessionSignal }: AccountScope, coupleId: string) {
+/** One reason is enough for a tap that was just made. Older taps need to be named. */
+function showRefusals(refusals: ApiError[], wasDelayed: boolean) {
+  const reason = [...new Set(refusals.map(getErrorMessage))].join(' · ');
+  const message = wasDelayed
+    ? translate('gallery.queue.refused', { count: refusals.length, reason })
+    : reason;
+  showToast(message, 'error');
+}
+
+function createConnectedStore(scope: AccountScope, coupleId: string) {
+  const { account, api, queryClient, records, sessionSignal } = scope;
+  const isOwnSelection = coupleId === account.coupleId;
   return createSelectionStore({
     signal: sessionSignal,
+    snapshot: records.values.get(SELECTION_RECORD_NAME) as SelectionSnapshot | undefined,
+    saveSnapshot: (snapshot) => {
+      if (isOwnSelection) records.saveRecord(SELECTION_RECORD_NAME, snapshot);
+    },
     sendTap: async ({ photoId, isFavourite }) => {
       const request = { params: { path: { photoId } }, body: { isFavourite } };
       const selection = await readResponse(api.PUT('/photos/{photoId}/favourite', request));
@@ -31,10 +51,13 @@ function createConnectedStore({ api, queryClient, sessionSignal }: AccountScope,
       void queryClient.invalidateQueries({ queryKey: coupleKeys.all, refetchType: 'none' });
       return selection;
     },
-    onTapReverted: (error) => {
-      showErrorToast(error);
+    onTapsRefused: (refusals, wasDelayed) => {
+      showRefusals(refusals, wasDelayed);
       // The partner's phone can have filled or sent the selection.
       void queryClient.invalidateQueries({ queryKey: selectionKeys.detail(coupleId) });
+      if (refusals.some(({ code }) => code === 'not_found')) {
+        void queryClient.invalidateQueries({ queryKey: photoKeys.couple(coupleId) });
+      }
     },
   });
 }
@@ -71,6 +94,7 @@ export function useSelectionQuery(coupleId: string) {
       store.getState().receiveSelection(selection);
       return selection;
     },
+    initialData: () => store.getState().selection ?? undefined,
     staleTime: 0,
   });
 }
@@ -81,6 +105,13 @@ export function useSelectionSummary(coupleId: string) {
     limit: useSelectionState(coupleId, (state) => state.selection?.favouriteLimit ?? 0),
     status: useSelectionState(coupleId, (state) => state.selection?.status),
   };
+}
+
+/** The number of photos whose hearts could not be sent yet. */
+export function useWaitingPhotoCount(coupleId: string) {
+  return useSelectionState(coupleId, ({ isSyncDelayed, pendingTaps }) =>
+    isSyncDelayed ? new Set(pendingTaps.map(({ photoId }) => photoId)).size : 0,
+  );
 }
 
 export function useIsFavourite(coupleId: string, photoId: string) {
@@ -112,8 +143,9 @@ export function useSubmitSelection(coupleId: string) {
   const store = useSelectionStore(coupleId);
   return useMutation({
     mutationFn: async (reviewedIds: ReadonlySet<string>) => {
-      await store.getState().waitUntilSynced();
-      const { selection } = store.getState();
+      await store.getState().syncPendingTaps();
+      const { selection, pendingTaps } = store.getState();
+      if (pendingTaps.length > 0) throw createNetworkError();
       const isAsReviewed =
         selection?.favouritePhotoIds.length === reviewedIds.size &&
         selection.favouritePhotoIds.every((photoId) => reviewedIds.has(photoId));

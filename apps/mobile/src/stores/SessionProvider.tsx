@@ -3,6 +3,7 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import { useOfflineSync } from '../hooks/use-offline-sync';
 import { createQueryClient } from '../services/query-client';
 import { AccountContext, createAccountScope } from './account-scope';
 import { useAppScope } from './app-scope';
@@ -16,7 +17,10 @@ interface SessionProviderProps {
 
 export function SessionProvider({ session, children }: SessionProviderProps) {
   const appScope = useAppScope();
-  const [queryClient] = useState(createQueryClient);
+  const { connectionStore } = appScope;
+  const [queryClient] = useState(() =>
+    createQueryClient(() => selectIsOffline(connectionStore.getState())),
+  );
   const [accountScope] = useState(
     () => session && createAccountScope(appScope, session, queryClient),
   );
@@ -29,7 +33,6 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
     return () => subscription.remove();
   }, []);
 
-  const { connectionStore } = appScope;
   useEffect(() => connectionStore.getState().startMonitoring(), [connectionStore]);
   useEffect(
     () =>
@@ -39,6 +42,7 @@ export function SessionProvider({ session, children }: SessionProviderProps) {
       }),
     [connectionStore, queryClient],
   );
+  useOfflineSync(accountScope);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -3,6 +3,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import { createApiClient, type ApiClient } from '../services/api-client';
+import type { AccountRecords } from '../services/offline-storage';
+import { restoreQueries } from '../services/query-persistence';
 import type { AppScope } from './app-scope';
 
 /** The dependencies that live as long as one session. */
@@ -13,18 +15,24 @@ export interface AccountScope extends AppScope {
   /** For requests that `api` does not make: images and file transfers. */
   authHeaders: Record<string, string>;
   queryClient: QueryClient;
+  /** What this account keeps on the phone for use offline. */
+  records: AccountRecords;
   /** Aborted when the session ends. */
   sessionSignal: AbortSignal;
 }
 
 export const AccountContext = createContext<AccountScope | null>(null);
 
+/** Fills `queryClient` with the account's stored queries. */
 export function createAccountScope(
   appScope: AppScope,
   session: Session,
   queryClient: QueryClient,
 ): AccountScope {
-  const { apiUrl, connectionStore, sessionStore } = appScope;
+  const { apiUrl, connectionStore, offlineStorage, sessionStore } = appScope;
+  const records = offlineStorage.getRecords();
+  restoreQueries(queryClient, records);
+
   const sessionController = new AbortController();
   const unsubscribe = sessionStore.subscribe((state) => {
     if (state.session === session) return;
@@ -47,6 +55,7 @@ export function createAccountScope(
     api,
     authHeaders,
     queryClient,
+    records,
     sessionSignal: sessionController.signal,
   };
 }

@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import { checkServerHealth, createApiClient, type ApiClient } from '../services/api-client';
 import type { DeviceServices } from '../services/device-services';
+import { createOfflineStorage, type OfflineStorage } from '../services/offline-storage';
 import { createConnectionStore, type ConnectionStore } from './connection-store';
 import { createSessionStore, type SessionStore } from './session-store';
 
@@ -12,6 +13,7 @@ export interface AppScope {
   /** Sends no token. */
   publicApi: ApiClient;
   connectionStore: ConnectionStore;
+  offlineStorage: OfflineStorage;
   sessionStore: SessionStore;
 }
 
@@ -19,6 +21,7 @@ export const AppContext = createContext<AppScope | null>(null);
 
 export function createAppScope(apiUrl: string, services: DeviceServices): AppScope {
   const publicApi = createApiClient({ apiUrl });
+  const offlineStorage = createOfflineStorage(services.imageCache);
   return {
     apiUrl,
     services,
@@ -26,7 +29,8 @@ export function createAppScope(apiUrl: string, services: DeviceServices): AppSco
     connectionStore: createConnectionStore(services.connectivity, () =>
       checkServerHealth(publicApi),
     ),
-    sessionStore: createSessionStore(services.tokenStorage),
+    offlineStorage,
+    sessionStore: createSessionStore(services.tokenStorage, offlineStorage),
   };
 }
 

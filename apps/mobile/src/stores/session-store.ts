@@ -2,6 +2,7 @@ import type { Session } from '@duvak/api-types';
 import { t as translate } from 'i18next';
 import { createStore } from 'zustand';
 
+import type { OfflineStorage } from '../services/offline-storage';
 import {
   PromptCancelledError,
   type BiometryType,
@@ -47,7 +48,8 @@ function hasExpired({ expiresAt }: SessionDetails) {
   return Date.parse(expiresAt) <= Date.now();
 }
 
-export function createSessionStore(tokenStorage: TokenStorage) {
+/** `offlineStorage` is open before a session is set, so its first screen has the stored data. */
+export function createSessionStore(tokenStorage: TokenStorage, offlineStorage?: OfflineStorage) {
   const storage = createSessionStorage(tokenStorage);
 
   /** Stores a new session's token as `preference` asks, and resolves with the preference in effect. */
@@ -72,6 +74,7 @@ export function createSessionStore(tokenStorage: TokenStorage) {
       const details = await storage.loadDetails();
       if (!details) return;
       if (hasExpired(details)) return get().endSession('expired');
+      await offlineStorage?.openAccount(details.account.id);
       if ((await storage.loadPreference(details)) === 'enabled') {
         return set({ lockedSession: details, isBiometricsEnabled: true });
       }
@@ -122,7 +125,11 @@ export function createSessionStore(tokenStorage: TokenStorage) {
         // A locked session, which can be another account's, must not leave its token behind.
         await storage.deleteSession();
         const preference = await saveToken(session, await storage.loadPreference(session));
-        await Promise.all([storage.saveDetails(session), get().refreshBiometryType()]);
+        await Promise.all([
+          storage.saveDetails(session),
+          offlineStorage?.openAccount(session.account.id),
+          get().refreshBiometryType(),
+        ]);
         set({
           session,
           lockedSession: null,
@@ -139,7 +146,7 @@ export function createSessionStore(tokenStorage: TokenStorage) {
           isExpired: reason === 'expired',
           isBiometricsOffered: false,
         });
-        await storage.deleteSession();
+        await Promise.all([storage.deleteSession(), offlineStorage?.closeAccount(reason)]);
       },
 
       refreshBiometryType: async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/use-bottom-inset';
-import { useSelectionSummary } from '../../hooks/use-selection';
+import { useSelectionSummary, useWaitingPhotoCount } from '../../hooks/use-selection';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { ProgressBar } from '../ProgressBar';
@@ -21,6 +21,13 @@ export function SelectionBar({ coupleId }: { coupleId: string }) {
   const navigation = useNavigation();
   const bottom = useBottomInset() + spacing.sm;
   const { count, limit, status } = useSelectionSummary(coupleId);
+  const waitingCount = useWaitingPhotoCount(coupleId);
+
+  function getNote() {
+    if (waitingCount > 0) return t('gallery.queue.waiting', { count: waitingCount });
+    if (count === 0) return t('gallery.bar.noFavourites');
+    return status === 'reopened' ? t('gallery.bar.reopened') : undefined;
+  }
 
   if (status === 'submitted') {
     return (
@@ -52,13 +59,13 @@ export function SelectionBar({ coupleId }: { coupleId: string }) {
           style={styles.button}
         />
       </View>
-      {count === 0 && <Note text={t('gallery.bar.noFavourites')} />}
-      {count > 0 && status === 'reopened' && <Note text={t('gallery.bar.reopened')} />}
+      <Note text={getNote()} />
     </View>
   );
 }
 
-function Note({ text }: { text: string }) {
+function Note({ text }: { text: string | undefined }) {
+  if (!text) return null;
   return (
     <Text color="textSecondary" variant="secondary">
       {text}

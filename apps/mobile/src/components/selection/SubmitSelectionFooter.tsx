@@ -63,6 +63,7 @@ export function SubmitSelectionFooter({
       <Button
         isDisabled={count === 0 || isLoadingFavourites}
         label={t('gallery.review.send')}
+        needsConnection
         onPress={openConfirmation}
       />
       <ConfirmSheet

@@ -6,6 +6,7 @@ import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { GallerySkeleton } from '../../components/gallery/GallerySkeleton';
 import { PhotoViewer } from '../../components/viewer/PhotoViewer';
+import { useIsOffline } from '../../hooks/use-connection';
 import { useGallery, useRetainedPhotos } from '../../hooks/use-gallery';
 import type { ScreenProps } from '../../navigation/stack';
 import { ApiError } from '../../services/api-error';
@@ -15,6 +16,7 @@ const NO_PHOTOS: Photo[] = [];
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
   const { t } = useTranslation();
   const { coupleId, photoId, filter = 'all' } = route.params;
+  const isOffline = useIsOffline();
   const gallery = useGallery(coupleId);
   const photos = useRetainedPhotos(coupleId, gallery.data ?? NO_PHOTOS, filter, photoId);
 
@@ -23,7 +25,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     const error = isMissing ? new ApiError('not_found', 404) : gallery.error;
     return (
       <Screen header={<StackHeader title={t('gallery.viewer.photo')} />}>
-        {error ? (
+        {error || isOffline ? (
           <ErrorState error={error} onRetry={() => void gallery.refetch()} />
         ) : (
           <GallerySkeleton />
