@@ -6,10 +6,13 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOffline } from '../../hooks/use-connection';
 import { useFavouriteToggle, useIsFavourite, useSelectionSummary } from '../../hooks/use-selection';
 import { useAccountScope } from '../../stores/account-scope';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { ExportActions } from './ExportActions';
+import { ACTION_ICON_SIZE, actionStyles, ViewerAction } from './ViewerAction';
 
 interface ViewerActionsProps {
   coupleId: string;
@@ -18,18 +21,22 @@ interface ViewerActionsProps {
 
 /** The row under the filmstrip: the couple's actions on `photo`, or its filename for staff. */
 export function ViewerActions(props: ViewerActionsProps) {
-  const isStaff = useAccountScope().account.role === 'staff';
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  if (useAccountScope().account.role === 'staff') return <FileDetails {...props} />;
   return (
-    <View style={styles.row}>
-      {isStaff ? (
-        <FileDetails {...props} />
-      ) : (
-        <>
-          <FavouriteAction {...props} />
-          <RetouchAction {...props} />
-        </>
+    <>
+      <View style={styles.row}>
+        <FavouriteAction {...props} />
+        <ExportActions key={props.photo.id} photo={props.photo} />
+        <RetouchAction {...props} />
+      </View>
+      {isOffline && (
+        <Text color="textInverseSecondary" isCentered style={styles.note} variant="secondary">
+          {t('gallery.viewer.offline')}
+        </Text>
       )}
-    </View>
+    </>
   );
 }
 
@@ -48,16 +55,16 @@ function FavouriteAction({ coupleId, photo }: ViewerActionsProps) {
       disabled={isLocked}
       onPress={toggleFavourite}
       role="checkbox"
-      style={styles.action}
+      style={actionStyles.action}
     >
       <Heart
         color={isFavourite ? colors.accentInverse : colors.textInverse}
         fill={isFavourite ? colors.accentInverse : 'none'}
         opacity={isLocked && !isFavourite ? 0.4 : 1}
-        size={26}
-        strokeWidth={1.8}
+        size={ACTION_ICON_SIZE}
+        strokeWidth={1.6}
       />
-      <Text color="textInverse" variant="chip">
+      <Text color="textInverse" isCentered variant="chip">
         {caption}
       </Text>
     </Touchable>
@@ -68,17 +75,13 @@ function RetouchAction({ photo }: ViewerActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Touchable
+    <ViewerAction
+      icon={WandSparkles}
+      label={t('messages.categories.retouch')}
       onPress={() =>
         navigation.navigate('NewRequest', { category: 'retouch', photoIds: [photo.id] })
       }
-      style={styles.action}
-    >
-      <WandSparkles color={colors.textInverse} size={26} strokeWidth={1.8} />
-      <Text color="textInverse" variant="chip">
-        {t('messages.categories.retouch')}
-      </Text>
-    </Touchable>
+    />
   );
 }
 
@@ -86,7 +89,7 @@ function FileDetails({ coupleId, photo }: ViewerActionsProps) {
   const { t } = useTranslation();
   const isFavourite = useIsFavourite(coupleId, photo.id);
   return (
-    <View style={styles.action}>
+    <View style={styles.details}>
       <Text color="textInverse" isCentered selectable variant="bodyStrong">
         {photo.filename}
       </Text>
@@ -98,13 +101,13 @@ function FileDetails({ coupleId, photo }: ViewerActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-evenly', paddingHorizontal: spacing.sm },
-  action: {
-    minWidth: 72,
+  row: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  note: { paddingHorizontal: spacing.gutter },
+  details: {
     minHeight: 52,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: spacing.sm,
   },
 });
