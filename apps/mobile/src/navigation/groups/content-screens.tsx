@@ -1,9 +1,11 @@
-import type { AlbumOption, AlbumOptionKind, GuideNote } from '@duvak/api-types';
+import type { AlbumOption, AlbumOptionKind, GuideNote, Product } from '@duvak/api-types';
 
 import { AlbumOptionEditorScreen } from '../../screens/staff/content/AlbumOptionEditorScreen';
 import { AlbumOptionsScreen } from '../../screens/staff/content/AlbumOptionsScreen';
 import { GuideNoteEditorScreen } from '../../screens/staff/content/GuideNoteEditorScreen';
 import { GuideNotesScreen } from '../../screens/staff/content/GuideNotesScreen';
+import { ProductEditorScreen } from '../../screens/staff/content/ProductEditorScreen';
+import { ProductsScreen } from '../../screens/staff/content/ProductsScreen';
 import { Stack } from '../stack';
 
 /** An editor starts from the given record, and creates one if none is given. */
@@ -12,6 +14,8 @@ export type ContentParamList = {
   GuideNoteEditor: { note?: GuideNote };
   AlbumOptions: undefined;
   AlbumOptionEditor: { kind: AlbumOptionKind; option?: AlbumOption };
+  Products: undefined;
+  ProductEditor: { product?: Product };
 };
 
 export const contentScreens = (
@@ -20,5 +24,7 @@ export const contentScreens = (
     <Stack.Screen component={GuideNoteEditorScreen} name="GuideNoteEditor" />
     <Stack.Screen component={AlbumOptionsScreen} name="AlbumOptions" />
     <Stack.Screen component={AlbumOptionEditorScreen} name="AlbumOptionEditor" />
+    <Stack.Screen component={ProductsScreen} name="Products" />
+    <Stack.Screen component={ProductEditorScreen} name="ProductEditor" />
   </Stack.Group>
 );

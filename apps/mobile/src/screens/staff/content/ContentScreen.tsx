@@ -1,6 +1,7 @@
 import { albumOptionKindValues } from '@duvak/api-types';
 import { useNavigation } from '@react-navigation/native';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useTranslation } from 'react-i18next';
 
@@ -11,18 +12,20 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { SummaryRow } from '../../../components/SummaryRow';
 import { useAlbumOptions } from '../../../hooks/use-album';
 import { useGuideNotes } from '../../../hooks/use-guide-notes';
+import { useProducts } from '../../../hooks/use-products';
 
 export function ContentScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notesQuery = useGuideNotes();
+  const productsQuery = useProducts();
   const optionsQuery = useAlbumOptions();
 
   return (
     <Screen
       header={<TabHeader subtitle={t('content.subtitle')} title={t('common.tabs.content')} />}
     >
-      <ScrollContent refreshQueries={[notesQuery, optionsQuery]}>
+      <ScrollContent refreshQueries={[notesQuery, productsQuery, optionsQuery]}>
         <RowGroup>
           <SummaryRow
             icon={NotebookText}
@@ -30,6 +33,16 @@ export function ContentScreen() {
             query={notesQuery}
             summarize={(notes) => t('content.guide.count', { count: notes.length })}
             title={t('content.guide.title')}
+          />
+          <SummaryRow
+            icon={ShoppingBag}
+            onPress={() => navigation.navigate('Products')}
+            query={productsQuery}
+            summarize={(products) =>
+              t('products.activeCount', { count: products.filter(({ active }) => active).length })
+            }
+            tint="warning"
+            title={t('products.title')}
           />
           <SummaryRow
             icon={SwatchBook}
