@@ -9,7 +9,9 @@ import { coupleKeys } from './use-couples';
 import { deliveryLinkKeys } from './use-delivery-links';
 import { guideNoteKeys } from './use-guide-notes';
 import { notificationKeys } from './use-notifications';
+import { orderKeys } from './use-orders';
 import { photoKeys } from './use-photos';
+import { productKeys } from './use-products';
 import { selectionKeys } from './use-selection';
 import { songKeys } from './use-songs';
 import { threadKeys } from './use-threads';
@@ -27,15 +29,15 @@ const EVENT_TARGETS: Record<ChangeType, (coupleId: string) => RefetchTarget[]> =
   delivery_links: (coupleId) => [{ queryKey: deliveryLinkKeys.list(coupleId) }],
   guide_notes: () => [{ queryKey: guideNoteKeys.list }],
   notifications: () => [{ queryKey: notificationKeys.list }, BADGES],
+  orders: () => [{ queryKey: orderKeys.all }, BADGES],
   photos: (coupleId) => [{ queryKey: photoKeys.couple(coupleId) }],
+  products: () => [{ queryKey: productKeys.all }],
   selection: (coupleId) => [{ queryKey: selectionKeys.detail(coupleId) }],
   songs: (coupleId) => [{ queryKey: songKeys.list(coupleId) }],
   threads: () => [{ queryKey: threadKeys.all }, BADGES],
-  // No query holds the shop's data.
+  // No query holds the cart or the addresses.
   addresses: () => [],
   cart: () => [],
-  orders: () => [],
-  products: () => [],
 };
 
 /** The data that each type of push reports a change of. */

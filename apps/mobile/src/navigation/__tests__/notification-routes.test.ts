@@ -8,6 +8,8 @@ test.each([
   ['album_design_reviewed', { name: 'AlbumDesign' }],
   ['album_design_submitted', { name: 'DesignReview', params: { coupleId } }],
   ['links_open', { name: 'Deliveries' }],
+  ['order_placed', { name: 'OrderDetail', params: { orderId: 'ref-1' } }],
+  ['order_status', { name: 'OrderDetail', params: { orderId: 'ref-1' } }],
   ['photos_ready', { name: 'CoupleTabs', params: { screen: 'Gallery' } }],
   ['request_received', { name: 'Thread', params: { threadId: 'ref-1' } }],
   ['request_reply', { name: 'Thread', params: { threadId: 'ref-1' } }],

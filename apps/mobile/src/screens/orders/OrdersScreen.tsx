@@ -1,0 +1,32 @@
+import Package from 'lucide-react-native/icons/package';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { StackHeader } from '../../components/Header';
+import { OrderCard } from '../../components/orders/OrderCard';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useCoupleOrders } from '../../hooks/use-orders';
+import { useOwnCoupleId } from '../../stores/account-scope';
+
+export function OrdersScreen() {
+  const { t } = useTranslation();
+  const ordersQuery = useCoupleOrders(useOwnCoupleId());
+
+  const emptyState = (
+    <EmptyState
+      icon={Package}
+      message={t('orders.empty.message')}
+      title={t('orders.empty.title')}
+    />
+  );
+  return (
+    <Screen header={<StackHeader title={t('orders.myOrders')} />}>
+      <PagedList
+        emptyState={emptyState}
+        query={ordersQuery}
+        renderCard={(order) => <OrderCard order={order} />}
+      />
+    </Screen>
+  );
+}
