@@ -164,6 +164,18 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Couple' }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteCouple
+      summary: Delete a couple with its records and files, and revoke its sessions
+      description: |
+        Its orders remain, without personal data. An order that is neither shipped nor cancelled
+        returns 409 `order_unfinished`.
+      x-roles: [staff]
+      x-timeout-seconds: 300
+      responses:
+        '204':
+          description: The couple is deleted.
+        default: { $ref: '#/components/responses/Problem' }
 
   /couples/{coupleId}/stage:
     parameters:
@@ -269,7 +281,7 @@ paths:
       parameters:
         - name: scene
           in: query
-          description: The part of the day that the photos show.
+          description: The part of the day. It joins an existing scene whose name differs only in case.
           allowEmptyValue: true
           schema: { type: string, maxLength: 60 }
       requestBody:
@@ -336,6 +348,110 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PhotoPage' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/photos/delete:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: deletePhotos
+      summary: Delete several photos and their files, or none of them
+      description: |
+        Returns 409 `photo_in_selection` for favourites of a submitted selection, or else
+        `photo_in_order` for photos of an unfinished order. Both name the photos in `filenames`. An
+        id that is not one of the couple's photos returns 404.
+      x-roles: [staff]
+      x-timeout-seconds: 300
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeletePhotosInput' }
+      responses:
+        '204':
+          description: The photos are deleted.
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/photos/move:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: movePhotos
+      summary: Move photos to a new or existing scene, or out of every scene
+      description: An id that is not one of the couple's photos returns 404, and nothing moves.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MovePhotosInput' }
+      responses:
+        '200':
+          description: The scenes after the change.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SceneList' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/scenes:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: listScenes
+      summary: List a couple's scenes in gallery order
+      description: For staff it includes the open batch, whose new scenes are last.
+      x-roles: [couple, staff]
+      responses:
+        '200':
+          description: Every scene that has a photo.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SceneList' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/scenes/rename:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    post:
+      operationId: renameScene
+      summary: Rename a scene, or merge it into another
+      description: |
+        Names match ignoring case. If `newName` matches another scene, the photos join that scene and
+        it keeps its spelling. An unknown `name` returns 404.
+      x-roles: [staff]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RenameSceneInput' }
+      responses:
+        '200':
+          description: The scenes after the change.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SceneList' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /photos/{photoId}/replace:
+    parameters:
+      - $ref: '#/components/parameters/PhotoId'
+    post:
+      operationId: replacePhoto
+      summary: Replace a photo's image with its retouched version
+      description: |
+        The photo keeps its id, filename, scene, capture time and favourite state, also in a
+        submitted selection. Sending its current file changes nothing, so a retry is safe. The file
+        of another of the couple's photos returns 409 `photo_duplicate`, with that photo in
+        `filenames`. A bad image returns an `image_` code.
+      x-roles: [staff]
+      x-timeout-seconds: 900
+      requestBody: { $ref: '#/components/requestBodies/ImageFile' }
+      responses:
+        '200':
+          description: The photo, with its new version and URLs.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Photo' }
         default: { $ref: '#/components/responses/Problem' }
 
   /photos/{photoId}/renditions/{rendition}:
@@ -445,6 +561,52 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Selection' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/selection/export:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: exportSelection
+      summary: Get the filenames of the favourites, in gallery order
+      description: |
+        `lightroom` is the `line` of `SelectionExport`. `csv` is UTF-8 with a byte order mark, and has
+        one row per favourite: filename, scene, capture time and warning.
+      x-roles: [staff]
+      parameters:
+        - name: format
+          in: query
+          required: true
+          schema: { type: string, enum: [lightroom, csv] }
+        - name: language
+          in: query
+          description: |
+            The language of the CSV; `STUDIO_LANGUAGE` when omitted. It also sets the delimiter that
+            Excel expects in that locale: a semicolon for `tr` and a comma for `en`.
+          schema: { type: string, enum: [en, tr] }
+      responses:
+        '200':
+          description: The export.
+          content:
+            text/plain:
+              schema: { type: string }
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /couples/{coupleId}/selection/export-summary:
+    parameters:
+      - $ref: '#/components/parameters/CoupleId'
+    get:
+      operationId: getSelectionExport
+      summary: Get the Lightroom line with a warning for each ambiguous name
+      x-roles: [staff]
+      responses:
+        '200':
+          description: The export of the current favourites, submitted or not.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SelectionExport' }
         default: { $ref: '#/components/responses/Problem' }
 
   /album-options:
@@ -1576,6 +1738,10 @@ components:
         detail: { type: string, description: For developers. The app translates `code`. }
         field: { type: string, description: The invalid input as a dotted path. }
         retryAfterSeconds: { type: integer }
+        filenames:
+          type: array
+          description: The photos that caused the error.
+          items: { type: string }
         cart: { $ref: '#/components/schemas/Cart' }
 
     ErrorCode:
@@ -1615,8 +1781,12 @@ components:
         - not_found
         - option_label_repeated
         - order_status_not_allowed
+        - order_unfinished
         - password_too_long
         - phone_in_use
+        - photo_duplicate
+        - photo_in_order
+        - photo_in_selection
         - photo_limit_reached
         - price_changed
         - product_unavailable
@@ -1881,6 +2051,85 @@ components:
       properties:
         isFavourite: { type: boolean }
       example: { isFavourite: true }
+
+    DeletePhotosInput:
+      type: object
+      required: [photoIds]
+      properties:
+        photoIds:
+          type: array
+          minItems: 1
+          maxItems: 5000
+          items: { type: string, format: uuid }
+      example: { photoIds: ['0190a6f0-0000-7000-8000-000000000001'] }
+
+    MovePhotosInput:
+      type: object
+      required: [photoIds]
+      properties:
+        photoIds:
+          type: array
+          minItems: 1
+          maxItems: 5000
+          items: { type: string, format: uuid }
+        scene: { type: string, maxLength: 60, description: Omitted or empty for no scene. }
+      example: { photoIds: ['0190a6f0-0000-7000-8000-000000000001'], scene: Portraits }
+
+    RenameSceneInput:
+      type: object
+      required: [name, newName]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 60 }
+        newName: { type: string, minLength: 1, maxLength: 60 }
+      example: { name: Portraits, newName: Golden hour }
+
+    Scene:
+      type: object
+      required: [photoCount, publishedPhotoCount]
+      properties:
+        name: { type: string, description: Absent for the photos without a scene. }
+        photoCount: { type: integer, description: For staff it includes the open batch. }
+        publishedPhotoCount: { type: integer }
+
+    SceneList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Scene' } }
+
+    ExportWarningReason:
+      type: string
+      description: |
+        - `duplicate_name`: another photo has this name, ignoring case and extension.
+        - `partial_match`: the name is part of the filename of a photo that is not a favourite.
+        - `filter_syntax`: Lightroom splits the name at a space or comma, or reads its `!` or `+` as
+          an operator.
+      enum: [duplicate_name, partial_match, filter_syntax]
+
+    ExportWarning:
+      type: object
+      required: [photoId, filename, reason]
+      properties:
+        photoId: { type: string, format: uuid }
+        filename: { type: string }
+        reason: { $ref: '#/components/schemas/ExportWarningReason' }
+        otherFilename:
+          type: string
+          description: A photo that the name also matches. Absent for `filter_syntax`.
+
+    SelectionExport:
+      type: object
+      required: [line, photoCount, warnings]
+      properties:
+        line:
+          type: string
+          description: Each distinct name without its extension, for Lightroom's Contains filter.
+          example: AB_0012, CD.v2_0345
+        photoCount: { type: integer, description: The number of favourites. }
+        warnings:
+          type: array
+          description: In gallery order, with at most one per favourite.
+          items: { $ref: '#/components/schemas/ExportWarning' }
 
     Selection:
       type: object

@@ -46,6 +46,9 @@ func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	if coded.Field != "" {
 		problem.Field = &coded.Field
 	}
+	if len(coded.Filenames) > 0 {
+		problem.Filenames = &coded.Filenames
+	}
 	if cartErr, hasCart := errors.AsType[*shop.CartError](err); hasCart {
 		problem.Cart = new(toCart(cartErr.Cart))
 	}

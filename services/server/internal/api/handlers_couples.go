@@ -58,6 +58,13 @@ func (s *Server) UpdateCouple(ctx context.Context, request openapi.UpdateCoupleR
 	return openapi.UpdateCouple200JSONResponse(s.toCouple(couple)), nil
 }
 
+func (s *Server) DeleteCouple(ctx context.Context, request openapi.DeleteCoupleRequestObject) (openapi.DeleteCoupleResponseObject, error) {
+	if err := s.Couples.DeleteCouple(ctx, request.CoupleID); err != nil {
+		return nil, err
+	}
+	return openapi.DeleteCouple204Response{}, nil
+}
+
 func (s *Server) SetStage(ctx context.Context, request openapi.SetStageRequestObject) (openapi.SetStageResponseObject, error) {
 	couple, err := s.Couples.SetStage(ctx, request.CoupleID, store.Stage(request.Body.Stage),
 		getOrDefault(request.Body.IsRollbackConfirmed, false))

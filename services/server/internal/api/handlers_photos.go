@@ -25,6 +25,25 @@ func (s *Server) ListPhotos(ctx context.Context, request openapi.ListPhotosReque
 	}, nil
 }
 
+func (s *Server) DeletePhotos(ctx context.Context, request openapi.DeletePhotosRequestObject) (openapi.DeletePhotosResponseObject, error) {
+	if err := s.Photos.DeletePhotos(ctx, request.CoupleID, request.Body.PhotoIds); err != nil {
+		return nil, err
+	}
+	return openapi.DeletePhotos204Response{}, nil
+}
+
+func (s *Server) ReplacePhoto(ctx context.Context, request openapi.ReplacePhotoRequestObject) (openapi.ReplacePhotoResponseObject, error) {
+	file, err := readFirstFile(request.Body)
+	if err != nil {
+		return nil, err
+	}
+	photo, err := s.Photos.ReplacePhoto(ctx, request.PhotoID, file.Content)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ReplacePhoto200JSONResponse(toPhoto(photo, true)), nil
+}
+
 func toPhotoSummary(photo store.PhotoSummary) openapi.PhotoSummary {
 	return openapi.PhotoSummary{
 		ID:          photo.ID,

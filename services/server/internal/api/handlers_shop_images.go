@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/api/openapi"
-	"duvak/server/internal/apperror"
 	"duvak/server/internal/media"
 	"duvak/server/internal/store"
 )
@@ -40,13 +39,11 @@ func (r imageResponse) VisitGetShopImageRenditionResponse(w http.ResponseWriter)
 }
 
 func (s *Server) uploadFirstFile(ctx context.Context, coupleID *uuid.UUID, body *multipart.Reader) (store.ShopImage, error) {
-	for file, err := range iterateFiles(body) {
-		if err != nil {
-			return store.ShopImage{}, err
-		}
-		return s.Shop.UploadImage(ctx, coupleID, file.Name, file.Content)
+	file, err := readFirstFile(body)
+	if err != nil {
+		return store.ShopImage{}, err
 	}
-	return store.ShopImage{}, apperror.NewInvalid("files", "validation_failed", "request has no part named files")
+	return s.Shop.UploadImage(ctx, coupleID, file.Name, file.Content)
 }
 
 func toShopImageSummary(image store.ShopImage) openapi.PhotoSummary {

@@ -34,6 +34,14 @@ func iterateFiles(body *multipart.Reader) iter.Seq2[photos.File, error] {
 	}
 }
 
+// readFirstFile returns the first part named "files", with its content unread.
+func readFirstFile(body *multipart.Reader) (photos.File, error) {
+	for file, err := range iterateFiles(body) {
+		return file, err
+	}
+	return photos.File{}, apperror.NewInvalid("files", "validation_failed", "request has no part named files")
+}
+
 // partReader distinguishes a failure to read the request from a failure to write the file.
 type partReader struct {
 	part *multipart.Part

@@ -21,6 +21,7 @@ import (
 	"duvak/server/internal/events"
 	"duvak/server/internal/guidenotes"
 	"duvak/server/internal/media"
+	"duvak/server/internal/mediacleanup"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/photos"
 	"duvak/server/internal/push"
@@ -61,21 +62,23 @@ func New(ctx context.Context, settings config.Config, deps Dependencies) (*App, 
 		return nil, err
 	}
 
-	services := newServices(settings, deps, library)
+	mediaCleanup := &mediacleanup.Service{Store: deps.Store, Logger: deps.Logger, Library: library}
+	services := newServices(settings, deps, library, mediaCleanup)
 	router, err := api.NewRouter(services)
 	if err != nil {
 		return nil, err
 	}
-	jobRunner, err := newJobRunner(settings.Studio, deps, services)
+	jobRunner, err := newJobRunner(settings.Studio, deps, services, mediaCleanup)
 	if err != nil {
 		return nil, err
 	}
 	// The runner needs the services as workers, so it cannot be passed to their constructor.
 	services.Notifications.Jobs = jobRunner
+	mediaCleanup.Jobs = jobRunner
 	return &App{Services: services, Router: router, logger: deps.Logger, jobRunner: jobRunner}, nil
 }
 
-func newServices(settings config.Config, deps Dependencies, library *media.Library) *api.Server {
+func newServices(settings config.Config, deps Dependencies, library *media.Library, mediaCleanup *mediacleanup.Service) *api.Server {
 	authService := &auth.Service{
 		Store:     deps.Store,
 		Clock:     deps.Clock,
@@ -102,6 +105,7 @@ func newServices(settings config.Config, deps Dependencies, library *media.Libra
 			Studio:        settings.Studio,
 			Auth:          authService,
 			MessageSender: deps.MessageSender,
+			MediaCleanup:  mediaCleanup,
 			Notifications: notificationService,
 		},
 		Albums:     &albums.Service{Store: deps.Store, Clock: deps.Clock, Notifications: notificationService},
@@ -118,13 +122,14 @@ func newServices(settings config.Config, deps Dependencies, library *media.Libra
 			Clock:         deps.Clock,
 			Logger:        deps.Logger,
 			Library:       library,
+			MediaCleanup:  mediaCleanup,
 			Notifications: notificationService,
 		},
 		Photos: &photos.Service{
 			Store:         deps.Store,
 			Clock:         deps.Clock,
-			Logger:        deps.Logger,
 			Library:       library,
+			MediaCleanup:  mediaCleanup,
 			Notifications: notificationService,
 		},
 	}

@@ -12,6 +12,8 @@ import (
 	"duvak/server/internal/auth"
 	"duvak/server/internal/config"
 	"duvak/server/internal/deliverylinks"
+	"duvak/server/internal/mediacleanup"
+	"duvak/server/internal/shop"
 )
 
 const maxJobWorkerCount = 10
@@ -23,13 +25,16 @@ var scheduledJobs = []struct {
 }{
 	{"15 4 * * *", auth.CleanupArgs{}},
 	{"0 0 * * *", deliverylinks.ExpiryArgs{}},
+	{"30 4 * * *", shop.ImageCleanupArgs{}},
 }
 
-func newJobRunner(studio config.Studio, deps Dependencies, services *api.Server) (*river.Client[pgx.Tx], error) {
+func newJobRunner(studio config.Studio, deps Dependencies, services *api.Server, mediaCleanup *mediacleanup.Service) (*river.Client[pgx.Tx], error) {
 	workers := river.NewWorkers()
 	river.AddWorker(workers, river.WorkFunc(services.Auth.RunCleanupJob))
 	river.AddWorker(workers, river.WorkFunc(services.DeliveryLinks.RunExpiryJob))
 	river.AddWorker(workers, river.WorkFunc(services.Notifications.RunPushJob))
+	river.AddWorker(workers, river.WorkFunc(services.Shop.RunImageCleanupJob))
+	river.AddWorker(workers, river.WorkFunc(mediaCleanup.RunDeletionJob))
 
 	periodicJobs := make([]*river.PeriodicJob, len(scheduledJobs))
 	for index, job := range scheduledJobs {

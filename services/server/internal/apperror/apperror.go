@@ -36,6 +36,8 @@ type Error struct {
 	Field string
 	// RetryAfter is the time until the request can succeed, if it is known.
 	RetryAfter time.Duration
+	// Filenames names the photos that caused the failure, if there are any.
+	Filenames []string
 }
 
 func (e *Error) Error() string {
@@ -64,6 +66,13 @@ func NewInvalid(field, code, format string, args ...any) *Error {
 func (e *Error) WithField(field string) *Error {
 	copied := *e
 	copied.Field = field
+	return &copied
+}
+
+// WithFilenames returns a copy of the error that names these photos as its cause.
+func (e *Error) WithFilenames(filenames ...string) *Error {
+	copied := *e
+	copied.Filenames = filenames
 	return &copied
 }
 

@@ -13,6 +13,7 @@ import (
 	"duvak/server/internal/clock"
 	"duvak/server/internal/config"
 	"duvak/server/internal/events"
+	"duvak/server/internal/mediacleanup"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/phone"
 	"duvak/server/internal/sms"
@@ -27,6 +28,7 @@ type Service struct {
 	Studio        config.Studio
 	Auth          *auth.Service
 	MessageSender sms.MessageSender
+	MediaCleanup  *mediacleanup.Service
 	Notifications *notifications.Service
 }
 

@@ -7,6 +7,7 @@ import (
 
 	"duvak/server/internal/apperror"
 	"duvak/server/internal/events"
+	"duvak/server/internal/mediacleanup"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/store"
 )
@@ -65,25 +66,19 @@ func (s *Service) DiscardBatch(ctx context.Context, batchID uuid.UUID) error {
 	})
 }
 
-// deleteFromOpenBatch runs deleteRows, which returns media ids, and deletes those files after the
-// commit, so that no row ever references a missing file.
+// deleteFromOpenBatch runs deleteRows, which returns media ids, and deletes those files.
 func (s *Service) deleteFromOpenBatch(ctx context.Context, batchID uuid.UUID, deleteRows func(*store.Tx) ([]uuid.UUID, error)) error {
-	var batch store.PhotoBatch
-	var mediaIDs []uuid.UUID
-	err := s.Store.RunInTransaction(ctx, func(tx *store.Tx) (err error) {
-		if batch, err = requireOpen(tx.LockPhotoBatch(ctx, batchID)); err != nil {
+	return s.MediaCleanup.RunInTransaction(ctx, func(tx *store.Tx, deletion *mediacleanup.Deletion) error {
+		batch, err := requireOpen(tx.LockPhotoBatch(ctx, batchID))
+		if err != nil {
 			return err
 		}
-		if mediaIDs, err = deleteRows(tx); err != nil {
+		deletion.OwnerID = batch.CoupleID
+		if deletion.MediaIDs, err = deleteRows(tx); err != nil {
 			return err
 		}
 		return publishOpenBatchChange(ctx, tx, batch.CoupleID)
 	})
-	if err != nil {
-		return err
-	}
-	s.deleteMedia(ctx, batch.CoupleID, mediaIDs...)
-	return nil
 }
 
 // publishOpenBatchChange reaches only staff, who see the open batch as part of the couple.

@@ -3,12 +3,12 @@ package photos
 
 import (
 	"context"
-	"log/slog"
 
 	"github.com/google/uuid"
 
 	"duvak/server/internal/clock"
 	"duvak/server/internal/media"
+	"duvak/server/internal/mediacleanup"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/store"
 )
@@ -17,8 +17,8 @@ import (
 type Service struct {
 	Store         *store.Store
 	Clock         clock.Clock
-	Logger        *slog.Logger
 	Library       *media.Library
+	MediaCleanup  *mediacleanup.Service
 	Notifications *notifications.Service
 
 	contentLocks keyedMutex[contentKey]
@@ -42,12 +42,7 @@ func (s *Service) OpenImage(ctx context.Context, scope store.Scope, photoID uuid
 	return s.Library.Open(ctx, media.Key{OwnerID: photo.CoupleID, MediaID: photo.MediaID}, variant)
 }
 
-// deleteMedia deletes files that no row references. A failure only wastes disk space, so it is
-// logged and not returned.
-func (s *Service) deleteMedia(ctx context.Context, coupleID uuid.UUID, mediaIDs ...uuid.UUID) {
-	for _, mediaID := range mediaIDs {
-		if err := s.Library.Delete(media.Key{OwnerID: coupleID, MediaID: mediaID}); err != nil {
-			s.Logger.ErrorContext(ctx, "media not deleted", "couple_id", coupleID, "media_id", mediaID, "error", err)
-		}
-	}
+// discardMedia deletes files that were stored for a row that was not written.
+func (s *Service) discardMedia(ctx context.Context, coupleID, mediaID uuid.UUID) {
+	s.MediaCleanup.DeleteFiles(ctx, mediacleanup.Deletion{OwnerID: coupleID, MediaIDs: []uuid.UUID{mediaID}})
 }

@@ -8,6 +8,7 @@ import (
 	"duvak/server/internal/apperror"
 	"duvak/server/internal/events"
 	"duvak/server/internal/notifications"
+	"duvak/server/internal/selectionexport"
 	"duvak/server/internal/store"
 )
 
@@ -16,6 +17,19 @@ var errSelectionLocked = apperror.NewConflict("selection_locked", "selection is 
 // GetSelection returns a couple's favourites.
 func (s *Service) GetSelection(ctx context.Context, coupleID uuid.UUID) (store.Selection, error) {
 	return s.Store.GetSelection(ctx, coupleID)
+}
+
+// ExportSelection returns a couple's favourites, submitted or not, for use in other programs.
+func (s *Service) ExportSelection(ctx context.Context, coupleID uuid.UUID) (selectionexport.Export, error) {
+	// An unknown couple is an error, not an empty export.
+	if _, err := s.Store.GetCouple(ctx, coupleID); err != nil {
+		return nil, err
+	}
+	photos, err := s.Store.ListExportPhotos(ctx, coupleID)
+	if err != nil {
+		return nil, err
+	}
+	return selectionexport.Build(photos), nil
 }
 
 // SetFavourite sets whether one of the couple's published photos is a favourite.

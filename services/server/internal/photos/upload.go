@@ -150,6 +150,6 @@ func (r uploadRequest) deleteCreatedPhotos(ctx context.Context, results []Upload
 		}
 	}
 	return r.deleteFromOpenBatch(ctx, r.batch.ID, func(tx *store.Tx) ([]uuid.UUID, error) {
-		return tx.DeleteBatchPhotos(ctx, r.batch.ID, photoIDs)
+		return tx.DeletePhotos(ctx, r.batch.CoupleID, photoIDs)
 	})
 }

@@ -37,7 +37,6 @@ func (r uploadRequest) storePhoto(ctx context.Context, upload *media.Upload, res
 		MediaID:         key.MediaID,
 		Filename:        result.Filename,
 		FilenameSortKey: buildFilenameSortKey(result.Filename),
-		Scene:           r.scene,
 		CapturedAt:      image.CapturedAt,
 		UploadedAt:      r.Clock.Now(),
 	})
@@ -57,6 +56,11 @@ func (r uploadRequest) insertPhoto(ctx context.Context, upload *media.Upload, re
 		if isNew, err := r.admitPhoto(ctx, tx.Queries, upload, result); !isNew {
 			return err
 		}
+		scene, err := resolveScene(ctx, tx, photo.CoupleID, r.scene)
+		if err != nil {
+			return err
+		}
+		photo.Scene = scene
 		if err := tx.InsertPhoto(ctx, photo, upload.SHA256); err != nil {
 			return err
 		}
@@ -68,7 +72,7 @@ func (r uploadRequest) insertPhoto(ctx context.Context, upload *media.Upload, re
 	})
 	// The files also stay if the commit reported an error, because it may have been applied.
 	if result.Status != UploadCreated {
-		r.deleteMedia(ctx, photo.CoupleID, photo.MediaID)
+		r.discardMedia(ctx, photo.CoupleID, photo.MediaID)
 	}
 	return err
 }

@@ -31,7 +31,7 @@ func (s *Service) UploadImage(ctx context.Context, coupleID *uuid.UUID, filename
 	}
 	defer func() { s.logCleanupError(ctx, upload.Discard()) }()
 
-	if existing, isNew, err := admitImage(ctx, s.Store.Queries, coupleID, upload.SHA256); !isNew {
+	if existing, isNew, err := s.admitImage(ctx, s.Store.Queries, coupleID, upload.SHA256); !isNew {
 		return existing, err
 	}
 	image := store.ShopImage{ID: store.NewID(), CoupleID: coupleID, Filename: photos.CleanFilename(filename)}
@@ -62,7 +62,7 @@ func (s *Service) insertImage(ctx context.Context, image store.ShopImage, sha256
 				return err
 			}
 		}
-		if existing, isNew, err := admitImage(ctx, tx.Queries, image.CoupleID, sha256); !isNew {
+		if existing, isNew, err := s.admitImage(ctx, tx.Queries, image.CoupleID, sha256); !isNew {
 			result = existing
 			return err
 		}
@@ -79,9 +79,10 @@ func (s *Service) insertImage(ctx context.Context, image store.ShopImage, sha256
 	return result, err
 }
 
-// admitImage reports whether a file can become a new image. It returns the image of a duplicate.
-func admitImage(ctx context.Context, queries store.Queries, coupleID *uuid.UUID, sha256 []byte) (existing store.ShopImage, isNew bool, err error) {
-	existing, err = queries.GetShopImageByChecksum(ctx, coupleID, sha256)
+// admitImage reports whether a file can become a new image. It returns the image of a duplicate,
+// renewed so that the cleanup job does not delete it before the caller uses it.
+func (s *Service) admitImage(ctx context.Context, queries store.Queries, coupleID *uuid.UUID, sha256 []byte) (existing store.ShopImage, isNew bool, err error) {
+	existing, err = queries.RenewShopImage(ctx, coupleID, sha256, s.Clock.Now())
 	if !errors.Is(err, apperror.ErrNotFound) {
 		return existing, false, err
 	}
@@ -96,10 +97,14 @@ func admitImage(ctx context.Context, queries store.Queries, coupleID *uuid.UUID,
 }
 
 func getMediaKey(image store.ShopImage) media.Key {
-	if image.CoupleID == nil {
-		return media.Key{OwnerID: studioOwnerID, MediaID: image.ID}
+	return media.Key{OwnerID: getOwnerID(image.CoupleID), MediaID: image.ID}
+}
+
+func getOwnerID(coupleID *uuid.UUID) uuid.UUID {
+	if coupleID == nil {
+		return studioOwnerID
 	}
-	return media.Key{OwnerID: *image.CoupleID, MediaID: image.ID}
+	return *coupleID
 }
 
 // logCleanupError logs a failure to delete unused files, which only wastes disk space.

@@ -7,6 +7,7 @@ import (
 
 	"duvak/server/internal/clock"
 	"duvak/server/internal/media"
+	"duvak/server/internal/mediacleanup"
 	"duvak/server/internal/notifications"
 	"duvak/server/internal/store"
 )
@@ -17,5 +18,6 @@ type Service struct {
 	Clock         clock.Clock
 	Logger        *slog.Logger
 	Library       *media.Library
+	MediaCleanup  *mediacleanup.Service
 	Notifications *notifications.Service
 }

@@ -180,6 +180,12 @@ func (tx *Tx) UpdateChosenCover(ctx context.Context, coupleID, photoID uuid.UUID
 	return wrapError(err, "update cover: couple_id=%s, photo_id=%s", coupleID, photoID)
 }
 
+// DeleteCouple deletes a locked couple. Foreign keys delete its records and detach its orders.
+func (tx *Tx) DeleteCouple(ctx context.Context, coupleID uuid.UUID) error {
+	err := execOnRow(ctx, tx.db, `DELETE FROM couples WHERE id = $1`, coupleID)
+	return wrapError(err, "delete couple: couple_id=%s", coupleID)
+}
+
 // ChangeCouple runs change in a transaction that holds the couple's lock, and returns its result.
 func ChangeCouple[T any](ctx context.Context, s *Store, coupleID uuid.UUID, change func(*Tx, Couple) (T, error)) (T, error) {
 	var result T

@@ -63,6 +63,9 @@ type OrderFilter struct {
 	Status   *OrderStatus
 }
 
+// unfinishedStatuses lists the states in which an order keeps its couple and its images.
+const unfinishedStatuses = `('placed', 'confirmed', 'in_production')`
+
 const selectOrders = `
 	SELECT id, number, couple_id, status, total_minor, placed_at,
 		(SELECT partner_names FROM couples WHERE couples.id = couple_id),
@@ -113,6 +116,23 @@ func (q Queries) GetOrder(ctx context.Context, scope Scope, orderID uuid.UUID) (
 	order, err := queryRow[Order](ctx, q.db, selectOrders+` WHERE id = $1 AND ($2::uuid IS NULL OR couple_id = $2)`,
 		orderID, scope.CoupleID)
 	return order, wrapError(err, "get order: order_id=%s", orderID)
+}
+
+// ListUnfinishedOrderNumbers returns the numbers of a couple's unfinished orders.
+func (q Queries) ListUnfinishedOrderNumbers(ctx context.Context, coupleID uuid.UUID) ([]int, error) {
+	numbers, err := queryValues[int](ctx, q.db, `
+		SELECT number FROM orders WHERE couple_id = $1 AND status IN `+unfinishedStatuses+` ORDER BY number`,
+		coupleID)
+	return numbers, wrapError(err, "list unfinished orders: couple_id=%s", coupleID)
+}
+
+// ListUnfinishedOrderPhotoIDs returns the photos in a couple's unfinished orders.
+func (q Queries) ListUnfinishedOrderPhotoIDs(ctx context.Context, coupleID uuid.UUID) ([]uuid.UUID, error) {
+	photoIDs, err := queryValues[uuid.UUID](ctx, q.db, `
+		SELECT photo_id FROM order_line_images
+		WHERE couple_id = $1 AND photo_id IS NOT NULL AND order_status IN `+unfinishedStatuses,
+		coupleID)
+	return photoIDs, wrapError(err, "list photos of unfinished orders: couple_id=%s", coupleID)
 }
 
 // LockOrder locks the couple of an order, if it has one, and returns the order as of that lock.

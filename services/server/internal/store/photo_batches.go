@@ -65,14 +65,7 @@ func (tx *Tx) PublishPhotoBatch(ctx context.Context, batch PhotoBatch, published
 	if err != nil {
 		return wrapError(err, "publish photos: batch_id=%s", batch.ID)
 	}
-	err = execOnRow(ctx, tx.db, `
-		UPDATE couples SET photo_count = photo_count + $2, cover_photo_id = (
-			SELECT id FROM photos WHERE couple_id = $1
-			ORDER BY width > height DESC, `+galleryOrder+` LIMIT 1
-		)
-		WHERE id = $1`,
-		batch.CoupleID, batch.PhotoCount)
-	return wrapError(err, "update photo count and cover: couple_id=%s", batch.CoupleID)
+	return tx.refreshCountsAndCover(ctx, batch.CoupleID)
 }
 
 // DeletePhotoBatch deletes a locked batch with its photos, and returns their media ids.
@@ -82,17 +75,4 @@ func (tx *Tx) DeletePhotoBatch(ctx context.Context, batchID uuid.UUID) ([]uuid.U
 		DELETE FROM photos WHERE batch_id = $1 RETURNING media_id`,
 		batchID)
 	return mediaIDs, wrapError(err, "delete photo batch: batch_id=%s", batchID)
-}
-
-// DeleteBatchPhotos deletes some photos of a locked open batch, and returns their media ids.
-func (tx *Tx) DeleteBatchPhotos(ctx context.Context, batchID uuid.UUID, photoIDs []uuid.UUID) ([]uuid.UUID, error) {
-	mediaIDs, err := queryValues[uuid.UUID](ctx, tx.db, `
-		WITH deleted AS (DELETE FROM photos WHERE batch_id = $1 AND id = ANY ($2) RETURNING media_id),
-		batch AS (
-			UPDATE photo_batches SET photo_count = photo_count - (SELECT count(*) FROM deleted)
-			WHERE id = $1
-		)
-		SELECT media_id FROM deleted`,
-		batchID, photoIDs)
-	return mediaIDs, wrapError(err, "delete photos: batch_id=%s", batchID)
 }

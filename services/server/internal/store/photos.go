@@ -81,6 +81,14 @@ func (q Queries) GetPhotoByChecksum(ctx context.Context, coupleID uuid.UUID, sha
 	return photo, wrapError(err, "get photo by checksum: couple_id=%s", coupleID)
 }
 
+// ListPhotosByID returns those of photoIDs that are the couple's, published or not, in gallery order.
+func (q Queries) ListPhotosByID(ctx context.Context, coupleID uuid.UUID, photoIDs []uuid.UUID) ([]Photo, error) {
+	photos, err := queryRows[Photo](ctx, q.db, selectPhotos+`
+		WHERE couple_id = $1 AND id = ANY ($2) ORDER BY `+galleryOrder,
+		coupleID, photoIDs)
+	return photos, wrapError(err, "list photos by id: couple_id=%s", coupleID)
+}
+
 type photoSortKey struct {
 	SceneSortTime   pgtype.Timestamptz
 	Scene           string

@@ -20,6 +20,15 @@ type Selection struct {
 	SubmittedAt *time.Time
 }
 
+// ExportPhoto holds the columns that the export of a selection reads.
+type ExportPhoto struct {
+	ID          uuid.UUID
+	Filename    string
+	Scene       string
+	CapturedAt  *time.Time
+	IsFavourite bool
+}
+
 var errFavouriteLimitReached = apperror.NewConflict("favourite_limit_reached",
 	"favouriteCount has reached favouriteLimit")
 
@@ -33,6 +42,15 @@ func (q Queries) GetSelection(ctx context.Context, coupleID uuid.UUID) (Selectio
 		FROM couples WHERE id = $1`,
 		coupleID)
 	return selection, wrapError(err, "get selection: couple_id=%s", coupleID)
+}
+
+// ListExportPhotos returns all of a couple's photos, published or not, in gallery order.
+func (q Queries) ListExportPhotos(ctx context.Context, coupleID uuid.UUID) ([]ExportPhoto, error) {
+	photos, err := queryRows[ExportPhoto](ctx, q.db, `
+		SELECT id, filename, scene, captured_at, is_favourite FROM photos
+		WHERE couple_id = $1 ORDER BY `+galleryOrder,
+		coupleID)
+	return photos, wrapError(err, "list export photos: couple_id=%s", coupleID)
 }
 
 // UpdateFavourite sets the flag of a locked couple's photo, or returns favourite_limit_reached. The
