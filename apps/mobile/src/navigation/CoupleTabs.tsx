@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 
 import { useBadges } from '../hooks/use-badges';
@@ -10,12 +11,14 @@ import { GalleryScreen } from '../screens/couple/GalleryScreen';
 import { HomeScreen } from '../screens/couple/HomeScreen';
 import { MoreScreen } from '../screens/couple/MoreScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { ShopScreen } from '../screens/shop/ShopScreen';
 import { createTabOptions, renderTabBar } from './tab-options';
 
 export type CoupleTabParamList = {
   Home: undefined;
   Gallery: undefined;
   Messages: undefined;
+  Shop: undefined;
   More: undefined;
 };
 
@@ -44,6 +47,11 @@ export function CoupleTabs() {
           MessageCircle,
           badges?.unreadReplyCount,
         )}
+      />
+      <Tabs.Screen
+        component={ShopScreen}
+        name="Shop"
+        options={createTabOptions(t('common.tabs.shop'), ShoppingBag)}
       />
       <Tabs.Screen
         component={MoreScreen}

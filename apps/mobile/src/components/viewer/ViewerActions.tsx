@@ -2,6 +2,7 @@ import type { Photo } from '@duvak/api-types';
 import { colors, spacing } from '@duvak/theme';
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,7 @@ export function ViewerActions(props: ViewerActionsProps) {
         <FavouriteAction {...props} />
         <ExportActions key={props.photo.id} photo={props.photo} />
         <RetouchAction {...props} />
+        <OrderAction {...props} />
       </View>
       {isOffline && (
         <Text color="textInverseSecondary" isCentered style={styles.note} variant="secondary">
@@ -81,6 +83,18 @@ function RetouchAction({ photo }: ViewerActionsProps) {
       onPress={() =>
         navigation.navigate('NewRequest', { category: 'retouch', photoIds: [photo.id] })
       }
+    />
+  );
+}
+
+function OrderAction({ photo }: ViewerActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ViewerAction
+      icon={ShoppingBag}
+      label={t('shop.order')}
+      onPress={() => navigation.navigate('ChooseProduct', { photo })}
     />
   );
 }

@@ -12,6 +12,7 @@ import { ChangePasswordRow } from '../../components/settings/ChangePasswordRow';
 import { ContactStudioRow } from '../../components/settings/ContactStudioRow';
 import { DeleteAccountRow } from '../../components/settings/DeleteAccountRow';
 import { LanguageRow } from '../../components/settings/LanguageRow';
+import { ShopRows } from '../../components/settings/ShopRows';
 import { SignOutRow } from '../../components/settings/SignOutRow';
 import { WeddingRows } from '../../components/settings/WeddingRows';
 import { useCouple } from '../../hooks/use-couples';
@@ -28,6 +29,8 @@ export function MoreScreen() {
         <AccountCard name={couple && formatPartnerNames(couple.partnerNames)} />
         <SectionLabel>{t('settings.wedding')}</SectionLabel>
         <WeddingRows couple={couple} />
+        <SectionLabel>{t('shop.title')}</SectionLabel>
+        <ShopRows />
         <SectionLabel>{t('settings.preferences')}</SectionLabel>
         <RowGroup>
           <LanguageRow />
