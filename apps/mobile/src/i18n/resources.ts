@@ -14,7 +14,9 @@ import enHome from './locales/en/home.json';
 import enMessages from './locales/en/messages.json';
 import enNotifications from './locales/en/notifications.json';
 import enOrders from './locales/en/orders.json';
+import enPhotoManagement from './locales/en/photoManagement.json';
 import enProducts from './locales/en/products.json';
+import enSelectionExport from './locales/en/selectionExport.json';
 import enSettings from './locales/en/settings.json';
 import enShop from './locales/en/shop.json';
 import enSongs from './locales/en/songs.json';
@@ -35,7 +37,9 @@ import trHome from './locales/tr/home.json';
 import trMessages from './locales/tr/messages.json';
 import trNotifications from './locales/tr/notifications.json';
 import trOrders from './locales/tr/orders.json';
+import trPhotoManagement from './locales/tr/photoManagement.json';
 import trProducts from './locales/tr/products.json';
+import trSelectionExport from './locales/tr/selectionExport.json';
 import trSettings from './locales/tr/settings.json';
 import trShop from './locales/tr/shop.json';
 import trSongs from './locales/tr/songs.json';
@@ -64,7 +68,9 @@ export const resources = {
       messages: enMessages,
       notifications: enNotifications,
       orders: enOrders,
+      photoManagement: enPhotoManagement,
       products: enProducts,
+      selectionExport: enSelectionExport,
       settings: enSettings,
       shop: enShop,
       songs: enSongs,
@@ -89,7 +95,9 @@ export const resources = {
       messages: trMessages,
       notifications: trNotifications,
       orders: trOrders,
+      photoManagement: trPhotoManagement,
       products: trProducts,
+      selectionExport: trSelectionExport,
       settings: trSettings,
       shop: trShop,
       songs: trSongs,
