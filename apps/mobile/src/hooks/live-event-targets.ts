@@ -3,8 +3,10 @@ import type { LiveEventType, NotificationType } from '@duvak/api-types';
 import type { ReceivedEvent } from '../services/live-events/event-socket';
 import type { RefetchTarget } from '../services/live-events/refetch-scheduler';
 import type { PushMessage } from '../services/push-service';
+import { addressKeys } from './use-addresses';
 import { albumKeys } from './use-album';
 import { badgeKeys } from './use-badges';
+import { cartKeys } from './use-cart';
 import { coupleKeys } from './use-couples';
 import { deliveryLinkKeys } from './use-delivery-links';
 import { guideNoteKeys } from './use-guide-notes';
@@ -23,8 +25,10 @@ const BADGES: RefetchTarget = { queryKey: badgeKeys.all };
 type ChangeType = Exclude<LiveEventType, 'ready'>;
 
 const EVENT_TARGETS: Record<ChangeType, (coupleId: string) => RefetchTarget[]> = {
+  addresses: () => [{ queryKey: addressKeys.all }],
   album_design: (coupleId) => [{ queryKey: albumKeys.design(coupleId) }],
   album_options: () => [{ queryKey: albumKeys.all }],
+  cart: () => [{ queryKey: cartKeys.all }],
   couple: (coupleId) => [{ queryKey: coupleKeys.detail(coupleId) }, COUPLE_LISTS],
   delivery_links: (coupleId) => [{ queryKey: deliveryLinkKeys.list(coupleId) }],
   guide_notes: () => [{ queryKey: guideNoteKeys.list }],
@@ -35,9 +39,6 @@ const EVENT_TARGETS: Record<ChangeType, (coupleId: string) => RefetchTarget[]> =
   selection: (coupleId) => [{ queryKey: selectionKeys.detail(coupleId) }],
   songs: (coupleId) => [{ queryKey: songKeys.list(coupleId) }],
   threads: () => [{ queryKey: threadKeys.all }, BADGES],
-  // No query holds the cart or the addresses.
-  addresses: () => [],
-  cart: () => [],
 };
 
 /** The data that each type of push reports a change of. */
