@@ -1,3 +1,4 @@
+import type { Photo } from '@duvak/api-types';
 import { colors, spacing } from '@duvak/theme';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { ExportActions } from '../../components/viewer/ExportActions';
 import { ViewerControls } from '../../components/viewer/ViewerControls';
 import { ViewerPager } from '../../components/viewer/ViewerPager';
 import type { ScreenProps } from '../../navigation/stack';
@@ -45,7 +47,10 @@ export function OrderImageScreen({ navigation, route }: ScreenProps<'OrderImage'
         title={image.filename}
       >
         <OfflineBanner />
-        <View style={styles.actions}></View>
+        <View style={styles.actions}>
+          {/* It reads only `filename` and `fullUrl`. */}
+          <ExportActions photo={image as Photo} />
+        </View>
       </ViewerControls>
     </View>
   );

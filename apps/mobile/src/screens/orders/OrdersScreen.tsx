@@ -7,14 +7,19 @@ import { OrderCard } from '../../components/orders/OrderCard';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useCoupleOrders } from '../../hooks/use-orders';
+import type { ScreenProps } from '../../navigation/stack';
 import { useOwnCoupleId } from '../../stores/account-scope';
 
-export function OrdersScreen() {
+export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   const { t } = useTranslation();
   const ordersQuery = useCoupleOrders(useOwnCoupleId());
 
   const emptyState = (
     <EmptyState
+      action={{
+        label: t('orders.empty.action'),
+        onPress: () => navigation.popTo('CoupleTabs', { screen: 'Shop' }),
+      }}
       icon={Package}
       message={t('orders.empty.message')}
       title={t('orders.empty.title')}
