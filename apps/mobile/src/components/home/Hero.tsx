@@ -1,12 +1,13 @@
 import type { Couple } from '@duvak/api-types';
-import { colors, gradients, radii, spacing, type TextVariant } from '@duvak/theme';
+import { colors, gradients, radii, spacing } from '@duvak/theme';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { countDaysBetween } from '../../utils/dates';
-import { countCharacters, formatPartnerNames } from '../../utils/text';
+import { fitNamesToLine } from '../../utils/hero-names';
+import { formatPartnerNames } from '../../utils/text';
 import { Gradient } from '../Gradient';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PhotoImage } from '../PhotoImage';
@@ -17,6 +18,8 @@ import { HeroTopBar } from './HeroTopBar';
 /** Heights below the status bar. */
 const VEIL_HEIGHT = 233;
 const PHOTO_HEIGHT = 253;
+/** The countdown and its gap, at font scale 1. */
+const COUNTDOWN_WIDTH = 88;
 
 interface HeroProps {
   /** Undefined until it has loaded. */
@@ -52,18 +55,15 @@ export function Hero({ couple, today }: HeroProps) {
   );
 }
 
-function getNamesVariant(names: string, hasCountdown: boolean): TextVariant {
-  const characterCount = countCharacters(names);
-  if (characterCount <= (hasCountdown ? 11 : 14)) return 'display';
-  return characterCount <= 30 ? 'title' : 'section';
-}
-
 function HeroCaption({ couple, today }: HeroProps & { couple: Couple }) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
   const names = formatPartnerNames(couple.partnerNames);
   const dayCount = today === undefined ? undefined : countDaysBetween(today, couple.weddingDate);
   const hasCountdown = dayCount !== undefined && dayCount > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const namesWidth =
+    (width - 2 * spacing.gutter) / fontScale - (hasCountdown ? COUNTDOWN_WIDTH : 0);
 
   function formatDateLine() {
     if (dayCount === undefined || hasCountdown)
@@ -80,8 +80,8 @@ function HeroCaption({ couple, today }: HeroProps & { couple: Couple }) {
         <Text
           color="textInverse"
           role="heading"
-          style={styles.names}
-          variant={getNamesVariant(names, hasCountdown)}
+          style={[styles.names, fitNamesToLine(names, namesWidth)]}
+          variant="display"
         >
           {names}
         </Text>
