@@ -8,6 +8,7 @@ import { CoupleList } from '../../components/couples/CoupleList';
 import { CoupleSearchField } from '../../components/couples/CoupleSearchField';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useCouples } from '../../hooks/use-couples';
@@ -24,6 +25,7 @@ export function CouplesScreen() {
 
   const actions = (
     <>
+      <NotificationBell />
       <IconButton
         icon={CircleUser}
         label={t('settings.account')}
