@@ -53,7 +53,7 @@ export function useSaveAlbumDesign(coupleId: string) {
 }
 
 /** Stores a changed design, and refetches the couple, which repeats its status. */
-export function cacheAlbumDesign(queryClient: QueryClient, coupleId: string, design: AlbumDesign) {
+function cacheAlbumDesign(queryClient: QueryClient, coupleId: string, design: AlbumDesign) {
   queryClient.setQueryData<AlbumDesignResult>(albumKeys.design(coupleId), { design });
   void queryClient.invalidateQueries({ queryKey: coupleKeys.all });
 }

@@ -5,19 +5,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
-import { Footer } from '../../components/Footer';
-import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { FormBody } from '../../components/form/FormBody';
 import { FormPasswordField } from '../../components/form/FormPasswordField';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { useChangePassword } from '../../hooks/use-auth';
-import type { ScreenProps } from '../../navigation/stack';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useAccountScope } from '../../stores/account-scope';
-import { showToast } from '../../stores/toast-store';
 import { createTextSchema } from '../../utils/field-schemas';
-import { showSubmitError } from '../../utils/form-errors';
 import { countCharacters } from '../../utils/text';
 
 const limits = inputLimits.PasswordChangeInput;
@@ -36,7 +31,7 @@ const passwordSchema = z
     error: () => i18next.t('settings.password.unchanged'),
   });
 
-export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
   const { t } = useTranslation();
   const { role } = useAccountScope().account;
   const changePassword = useChangePassword();
@@ -46,21 +41,20 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   });
   const { isDirty, isSubmitting } = form.formState;
 
-  function submitForm() {
-    void form.handleSubmit(async (input) => {
-      try {
-        await changePassword.mutateAsync(input);
-        showToast(t('settings.password.changed'));
-        if (navigation.isFocused()) navigation.goBack();
-      } catch (error) {
-        showSubmitError(form, error);
-      }
-    })();
-  }
+  const submitForm = useFormSubmit(form, async (input) => {
+    await changePassword.mutateAsync(input);
+    return t('settings.password.changed');
+  });
 
   return (
     <Screen header={<StackHeader title={t('settings.password.title')} />}>
-      <ScrollContent hasFooter>
+      <FormBody
+        hasUnsavedInput={isDirty}
+        isSubmitting={isSubmitting}
+        note={t(`settings.password.notes.${role}`)}
+        onSubmit={submitForm}
+        submitLabel={t('settings.password.submit')}
+      >
         <FormPasswordField
           autoComplete="current-password"
           control={form.control}
@@ -77,16 +71,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           label={t('settings.password.new')}
           name="newPassword"
         />
-      </ScrollContent>
-      <Footer note={t(`settings.password.notes.${role}`)}>
-        <Button
-          isLoading={isSubmitting}
-          label={t('settings.password.submit')}
-          needsConnection
-          onPress={submitForm}
-        />
-      </Footer>
-      <DiscardGuard hasUnsavedInput={isDirty} isSaving={isSubmitting} />
+      </FormBody>
     </Screen>
   );
 }

@@ -8,19 +8,17 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Footer } from '../../components/Footer';
-import { DiscardGuard } from '../../components/form/DiscardGuard';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
+import { FormBody } from '../../components/form/FormBody';
 import { FormTextField } from '../../components/form/FormTextField';
 import { StackHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
+import { useCloseAfterDelete } from '../../hooks/use-close-after-delete';
+import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useDeleteSong, useSaveSong } from '../../hooks/use-songs';
 import type { ScreenProps } from '../../navigation/stack';
 import { useOwnCoupleId } from '../../stores/account-scope';
-import { showErrorToast, showToast } from '../../stores/toast-store';
 import { createTextSchema } from '../../utils/field-schemas';
-import { showSubmitError } from '../../utils/form-errors';
 
 const limits = inputLimits.SongInput;
 const songSchema = z.object({
@@ -29,13 +27,14 @@ const songSchema = z.object({
   link: createTextSchema(limits.link),
 });
 
-export function SongFormScreen({ navigation, route }: ScreenProps<'SongForm'>) {
+export function SongFormScreen({ route }: ScreenProps<'SongForm'>) {
   const { t } = useTranslation();
   const { song } = route.params;
   const coupleId = useOwnCoupleId();
   const saveSong = useSaveSong(coupleId, song?.id);
   const deleteSong = useDeleteSong(coupleId);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
+  const { isDeleted, markDeleted } = useCloseAfterDelete();
   const form = useForm({
     resolver: zodResolver(songSchema),
     defaultValues: { title: song?.title ?? '', artist: song?.artist ?? '', link: song?.link ?? '' },
@@ -49,31 +48,19 @@ export function SongFormScreen({ navigation, route }: ScreenProps<'SongForm'>) {
     enterKeyHint: 'next',
   } as const;
 
-  function leaveWithToast(message: string) {
-    showToast(message);
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
-  function submitForm() {
-    void form.handleSubmit((input) =>
-      saveSong.mutateAsync(input).then(
-        () => leaveWithToast(t('songs.saved')),
-        (error) => showSubmitError(form, error),
-      ),
-    )();
-  }
-
-  function confirmDeletion(songId: string) {
-    deleteSong.mutate(songId, {
-      onSuccess: () => leaveWithToast(t('songs.deleted')),
-      onError: showErrorToast,
-      onSettled: () => setIsDeleteOpen(false),
-    });
-  }
+  const submitForm = useFormSubmit(form, async (input) => {
+    await saveSong.mutateAsync(input);
+    return t('songs.saved');
+  });
 
   return (
     <Screen header={<StackHeader title={t(song ? 'songs.edit' : 'songs.add')} />}>
-      <ScrollContent hasFooter>
+      <FormBody
+        hasUnsavedInput={isDirty && !isDeleted}
+        isSubmitting={isSubmitting}
+        onSubmit={submitForm}
+        submitLabel={t('common.actions.save')}
+      >
         <FormTextField
           {...nameProps}
           label={t('songs.form.title')}
@@ -105,32 +92,19 @@ export function SongFormScreen({ navigation, route }: ScreenProps<'SongForm'>) {
             variant="dangerText"
           />
         )}
-      </ScrollContent>
-      <Footer>
-        <Button
-          isLoading={isSubmitting}
-          label={t('common.actions.save')}
-          needsConnection
-          onPress={submitForm}
-        />
-      </Footer>
+      </FormBody>
       {song && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           confirmLabel={t('common.actions.delete')}
           isDestructive
-          isLoading={deleteSong.isPending}
           isOpen={isDeleteOpen}
           message={t('songs.delete.message', { title: song.title })}
-          needsConnection
           onClose={() => setIsDeleteOpen(false)}
-          onConfirm={() => confirmDeletion(song.id)}
+          sendRequest={() => deleteSong.mutateAsync(song.id).then(markDeleted)}
+          successMessage={t('songs.deleted')}
           title={t('songs.delete.title')}
         />
       )}
-      <DiscardGuard
-        hasUnsavedInput={isDirty}
-        isSaving={isSubmitting || isDeleteOpen || deleteSong.isPending}
-      />
     </Screen>
   );
 }

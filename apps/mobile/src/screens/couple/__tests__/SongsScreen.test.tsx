@@ -28,15 +28,17 @@ it('saves an edited song and shows it in the list', async () => {
   ]);
 });
 
-it('deletes a song after confirmation', async () => {
+it('deletes a song after confirmation, also with unsaved edits', async () => {
   const { api } = await renderSongs(createSongList(1));
   await pressControl('Edit Song 1');
   api.setReply('DELETE /songs/{songId}', () => undefined).setReply(LIST_SONGS, createSongList(0));
 
+  await enterText('Artist', 'Duman');
   await pressControl('Delete song');
   await pressControl('Delete');
 
   expect(await screen.findByText('Which songs are yours?')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Artist')).not.toBeOnTheScreen();
 });
 
 it('explains a refused link and keeps the input', async () => {

@@ -1,6 +1,5 @@
 import { inputLimits } from '@duvak/api-types';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,6 +10,7 @@ import { FormBody } from '../../../components/form/FormBody';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { StackHeader } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
+import { useCloseAfterDelete } from '../../../hooks/use-close-after-delete';
 import { useFormSubmit } from '../../../hooks/use-form-submit';
 import { useSaveGuideNote } from '../../../hooks/use-guide-management';
 import type { ScreenProps } from '../../../navigation/stack';
@@ -22,7 +22,7 @@ const noteSchema = z.object({
   bodyMarkdown: createTextSchema(limits.bodyMarkdown),
 });
 
-export function GuideNoteEditorScreen({ navigation, route }: ScreenProps<'GuideNoteEditor'>) {
+export function GuideNoteEditorScreen({ route }: ScreenProps<'GuideNoteEditor'>) {
   const { t } = useTranslation();
   const { note } = route.params;
   const saveNote = useSaveGuideNote(note?.id);
@@ -32,12 +32,7 @@ export function GuideNoteEditorScreen({ navigation, route }: ScreenProps<'GuideN
   });
   const { control, formState } = form;
   const body = useController({ control, name: 'bodyMarkdown' });
-  const [isDeleted, setIsDeleted] = useState(false);
-
-  // Runs after the render that releases the discard guard.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
+  const { isDeleted, markDeleted } = useCloseAfterDelete();
 
   const submitForm = useFormSubmit(form, async (input) => {
     await saveNote.mutateAsync(input);
@@ -47,7 +42,7 @@ export function GuideNoteEditorScreen({ navigation, route }: ScreenProps<'GuideN
   const header = (
     <StackHeader
       title={t(note ? 'content.guide.edit' : 'content.guide.add')}
-      trailing={note && <DeleteNoteButton note={note} onDeleted={() => setIsDeleted(true)} />}
+      trailing={note && <DeleteNoteButton note={note} onDeleted={markDeleted} />}
     />
   );
   return (
