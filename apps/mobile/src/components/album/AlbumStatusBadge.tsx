@@ -1,11 +1,14 @@
 import type { AlbumDesignStatus } from '@duvak/api-types';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountScope } from '../../stores/account-scope';
 import { Badge } from '../Badge';
 
 const STATUS_TINTS = { draft: 'neutral', submitted: 'warning', accepted: 'success' } as const;
 
 export function AlbumStatusBadge({ status }: { status: AlbumDesignStatus }) {
   const { t } = useTranslation();
-  return <Badge label={t(`album.statuses.${status}`)} tint={STATUS_TINTS[status]} />;
+  const isToAccept = useAccountScope().account.role === 'staff' && status === 'submitted';
+  const label = t(isToAccept ? 'album.toAccept' : `album.statuses.${status}`);
+  return <Badge label={label} tint={STATUS_TINTS[status]} />;
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { hasUnsentCredentials } from '../../utils/couples';
+import { isInCurrentYear } from '../../utils/dates';
 import { Row } from '../Row';
 import { CredentialsSheets } from './CredentialsSheets';
 
@@ -16,7 +17,8 @@ export function CredentialsRow({ couple }: { couple: Couple }) {
 
   function getSubtitle() {
     if (isUnsent) return t('couples.credentials.notSent');
-    const date = formatDate(couple.credentialsIssuedAt, 'dayAndMonth');
+    const issuedAt = couple.credentialsIssuedAt;
+    const date = formatDate(issuedAt, isInCurrentYear(issuedAt) ? 'dayAndMonth' : 'long');
     return t(`couples.credentials.${couple.hasSignedIn ? 'sentAndUsedOn' : 'sentOn'}`, { date });
   }
 

@@ -8,8 +8,8 @@ import { useAlbumDesign } from '../../hooks/use-album';
 import { useDeliveryLinks } from '../../hooks/use-delivery-links';
 import { useSongs } from '../../hooks/use-songs';
 import { summarizeLinks } from '../../utils/link-management';
+import { AlbumStatusBadge } from '../album/AlbumStatusBadge';
 import { SummaryRow } from '../SummaryRow';
-import { DesignStatusBadge } from './DesignStatusBadge';
 
 export function AlbumDesignRow({ coupleId }: { coupleId: string }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function AlbumDesignRow({ coupleId }: { coupleId: string }) {
       }
       tint={status === 'submitted' ? 'warning' : 'info'}
       title={t('couples.design.title')}
-      trailing={status && <DesignStatusBadge status={status} />}
+      trailing={status && <AlbumStatusBadge status={status} />}
     />
   );
 }

@@ -8,9 +8,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDateFormatter } from '../../hooks/use-date-formatter';
 import { useLinkActions } from '../../hooks/use-link-management';
+import { useStudioToday } from '../../hooks/use-studio';
 import { useServices } from '../../stores/app-scope';
 import { showErrorToast, showToast } from '../../stores/toast-store';
-import { toCalendarDate } from '../../utils/dates';
 import { suggestExtendedExpiry } from '../../utils/link-management';
 import { Button } from '../Button';
 import { ConfirmRequestSheet } from '../ConfirmRequestSheet';
@@ -28,7 +28,7 @@ export function LinkActions({ coupleId, link }: { coupleId: string; link: Delive
   const [openAction, setOpenAction] = useState<keyof typeof mutations | null>(null);
   const { state, label } = link;
   const canExtend = state === 'expired' || (state === 'open' && !!link.expiresAt);
-  const today = toCalendarDate(new Date());
+  const today = useStudioToday();
 
   function getButtonProps(action: keyof typeof mutations) {
     return {
@@ -58,7 +58,7 @@ export function LinkActions({ coupleId, link }: { coupleId: string; link: Delive
           variant="secondary"
         />
       )}
-      {state === 'hidden' && <Button {...getButtonProps('delete')} variant="secondary" />}
+      {state !== 'open' && <Button {...getButtonProps('delete')} variant="secondary" />}
       {state === 'open' && <Button {...getButtonProps('expire')} variant="secondary" />}
       <IconButton
         icon={Pencil}

@@ -1,5 +1,3 @@
-import type { Song } from '@duvak/api-types';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Info from 'lucide-react-native/icons/info';
 import Lock from 'lucide-react-native/icons/lock';
 import Music from 'lucide-react-native/icons/music';
@@ -8,13 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { CoupleSubheader } from '../../components/couples/CoupleHeader';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { QueryView } from '../../components/QueryView';
-import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useExternalLinks } from '../../hooks/use-external-links';
+import { SongRow } from '../../components/songs/SongRow';
 import { useSongs } from '../../hooks/use-songs';
 import type { ScreenProps } from '../../navigation/stack';
 
@@ -50,18 +46,4 @@ export function CoupleSongsScreen({ route }: ScreenProps<'CoupleSongs'>) {
       </QueryView>
     </Screen>
   );
-}
-
-function SongRow({ song: { title, artist, link } }: { song: Song }) {
-  const { t } = useTranslation();
-  const openExternal = useExternalLinks();
-  const openButton = !!link && (
-    <IconButton
-      icon={ExternalLink}
-      label={t('couples.songs.open', { title })}
-      onPress={() => openExternal((links) => links.openUrl(link))}
-      variant="secondary"
-    />
-  );
-  return <Row icon={Music} subtitle={artist} tint="accent" title={title} trailing={openButton} />;
 }

@@ -1,9 +1,9 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
 import { useTranslation } from 'react-i18next';
 
+import { AlbumStatusBadge } from '../../components/album/AlbumStatusBadge';
 import { CoupleSubheader } from '../../components/couples/CoupleHeader';
 import { DesignReview } from '../../components/couples/DesignReview';
-import { DesignStatusBadge } from '../../components/couples/DesignStatusBadge';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -21,7 +21,7 @@ export function DesignReviewScreen({ route }: ScreenProps<'DesignReview'>) {
     <CoupleSubheader
       coupleId={coupleId}
       title={t('couples.design.title')}
-      trailing={status && <DesignStatusBadge status={status} />}
+      trailing={status && <AlbumStatusBadge status={status} />}
     />
   );
   return (

@@ -18,8 +18,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useSaveLink } from '../../hooks/use-link-management';
+import { useStudioToday } from '../../hooks/use-studio';
 import type { ScreenProps } from '../../navigation/stack';
-import { toCalendarDate } from '../../utils/dates';
 import { createTextSchema } from '../../utils/field-schemas';
 
 const limits = inputLimits.DeliveryLinkInput;
@@ -36,6 +36,7 @@ export function LinkEditorScreen({ route }: ScreenProps<'LinkEditor'>) {
   const { t } = useTranslation();
   const { coupleId, link } = route.params;
   const saveLink = useSaveLink(coupleId, link?.id);
+  const today = useStudioToday();
   const form = useForm({
     resolver: zodResolver(linkSchema),
     defaultValues: {
@@ -106,7 +107,7 @@ export function LinkEditorScreen({ route }: ScreenProps<'LinkEditor'>) {
           control={control}
           hint={getExpiryHint()}
           label={t('couples.links.form.expiry')}
-          minimumDate={toCalendarDate(new Date())}
+          minimumDate={today}
           name="expiresAt"
         />
         {hasExpiry && (

@@ -34,6 +34,13 @@ describe('sign-in details', () => {
     );
   });
 
+  it('includes the year of a message from another year', async () => {
+    const couple = createCouple({ credentialsIssuedAt: '2020-03-19T12:00:00Z' });
+    await renderCoupleDetail(createCoupleApi(couple));
+
+    expect(screen.getByText(/^Sent 19 March 2020/)).toBeOnTheScreen();
+  });
+
   it('warns of the sign-out before it issues a password', async () => {
     const { api } = await renderCoupleDetail(
       createCoupleApi().setReply(RESET_ROUTE, createCredentialsReply('sent', 'new-secret')),

@@ -1,7 +1,7 @@
 import type { DeliveryLink } from '@duvak/api-types';
 import { screen } from '@testing-library/react-native';
 
-import { createDeliveryLink } from '../../../../dev/testing/factories/journey';
+import { createDeliveryLink, createStudio } from '../../../../dev/testing/factories/journey';
 import { createPage, createProblemResponse } from '../../../../dev/testing/fake-api';
 import { enterText, pressControl } from '../../../../dev/testing/render-app';
 import { createCoupleApi, renderCoupleDetail } from '../../../../dev/testing/staff-couples';
@@ -34,7 +34,7 @@ describe('a listed link', () => {
     ['hidden', HIDDEN, ['Publish', 'Delete']],
     ['open', OPEN, ['Extend', 'Expire now']],
     ['open without an expiry', createDeliveryLink(), ['Expire now']],
-    ['expired', EXPIRED, ['Extend']],
+    ['expired', EXPIRED, ['Extend', 'Delete']],
   ])('offers the actions of its state when it is %s', async (_, link, expected) => {
     await renderLinks(link);
 
@@ -76,6 +76,15 @@ describe('a listed link', () => {
 
     await screen.findByText('Open until 1 July 2099');
     expect(api.listRequests(route)).toMatchObject([{ body: { expiresAt: '2099-07-01' } }]);
+  });
+
+  it('is extended from the studio’s date once it has expired', async () => {
+    const studio = { ...createStudio(), today: '2098-03-01' };
+    await renderCoupleDetail(createLinksApi([EXPIRED]).setReply('GET /studio', studio));
+    await pressControl('Delivery links');
+    await pressControl('Extend');
+
+    expect(await screen.findByDisplayValue('2098-03-31')).toBeOnTheScreen();
   });
 });
 

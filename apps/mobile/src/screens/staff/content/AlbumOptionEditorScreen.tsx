@@ -93,6 +93,7 @@ export function AlbumOptionEditorScreen({ route }: ScreenProps<'AlbumOptionEdito
           control={control}
           label={t(`content.options.${kind}.name`)}
           name="name"
+          placeholder={t(`content.options.${kind}.nameExample`)}
         />
         <RowGroup>
           <SwitchRow
