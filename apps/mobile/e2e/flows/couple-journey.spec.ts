@@ -1,4 +1,6 @@
+import { readResponse } from '../../src/services/api-client';
 import { createCouple } from '../support/api';
+import { pressButton } from '../support/couple-management';
 import { expect, test } from '../support/fixtures';
 import { openMoreEntry, publishLink } from '../support/journey';
 
@@ -40,4 +42,40 @@ test('acceptance check 11: a link past its date is expired and cannot be tapped'
   await expect(page.getByText('Expired', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /Wedding film.*Available until/ })).toBeEnabled();
   await expect(page.getByRole('button', { name: /First-look clip/ })).toHaveCount(0);
+});
+
+test('a draft design is on the partner’s phone after a password change', async ({
+  openApp,
+  staffApi,
+  t,
+}) => {
+  for (const body of [
+    { kind: 'model', name: 'Linen, 30 × 30 cm', active: true },
+    { kind: 'color', name: 'Forest', swatchHex: '#2f4a3c', active: true },
+  ] as const) {
+    await readResponse(staffApi.POST('/album-options', { body }));
+  }
+  const { login } = await createCouple(staffApi);
+  const newPassword = 'iki gönül bir olunca';
+  const page = await openApp(login);
+
+  await openMoreEntry(page, t, 'Album design');
+  await page.getByRole('textbox', { name: 'Cover text' }).fill('Daima');
+  await pressButton(page, 'Save as draft');
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await openMoreEntry(page, t, 'Change password');
+  const currentPasswordField = page.getByLabel('Current password', { exact: true });
+  await currentPasswordField.fill('incorrect password');
+  await page.getByLabel('New password', { exact: true }).fill(newPassword);
+  await pressButton(page, t('settings.password.submit'));
+  await expect(page.getByText(t('errors.incorrect_password'))).toBeVisible();
+  await currentPasswordField.fill(login.password);
+  await pressButton(page, t('settings.password.submit'));
+  await expect(page.getByText(t('settings.password.changed'))).toBeVisible();
+
+  const partnerPage = await openApp({ ...login, password: newPassword });
+  await openMoreEntry(partnerPage, t, 'Album design');
+  await expect(partnerPage.getByRole('img', { name: 'Album cover: Daima' })).toBeVisible();
 });
