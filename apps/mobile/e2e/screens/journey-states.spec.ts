@@ -1,4 +1,5 @@
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { createCouple, STAFF_LOGIN } from '../support/api';
 import { captureScreen } from '../support/capture';
@@ -18,16 +19,26 @@ const ROUTE_HANDLERS = {
 test.use({ hasDemoData: false });
 
 for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
+  async function captureState(page: Page, t: TFunction, screenName: string) {
+    if (state === 'error') {
+      await page
+        .getByRole('button', { name: t('common.actions.retry') })
+        .last()
+        .waitFor();
+    }
+    await captureScreen(page, `${screenName}-${state}`);
+  }
+
   test(`the couple’s ${state} states`, async ({ openApp, staffApi, t }) => {
     const { login } = await createCouple(staffApi);
     const page = await openApp();
     await page.route(JOURNEY_URLS, handleRoute);
     await submitSignIn(page, t, login);
     await page.getByRole('tablist').waitFor();
-    await captureScreen(page, `home-${state}`);
+    await captureState(page, t, 'home');
 
     await openMoreEntry(page, t, t('album.title'));
-    await captureScreen(page, `album-design-${state}`);
+    await captureState(page, t, 'album-design');
   });
 
   test(`the staff’s ${state} states`, async ({ openApp, staffApi, t }) => {
@@ -36,6 +47,6 @@ for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
     await page.route(STAFF_SUMMARY_URLS, handleRoute);
     await pressButton(page, /Elif & Mert/);
     await pressButton(page, t('couples.links.title'));
-    await captureScreen(page, `staff-links-${state}`);
+    await captureState(page, t, 'staff-links');
   });
 }

@@ -26,12 +26,14 @@ interface HeroProps {
   couple: Couple | undefined;
   /** The studio's current date. Without it there is no countdown. */
   today: string | undefined;
+  /** Shows only the top bar, so that an error's retry button is visible on a small phone. */
+  isCollapsed?: boolean;
 }
 
-export function Hero({ couple, today }: HeroProps) {
+export function Hero({ couple, today, isCollapsed }: HeroProps) {
   const insets = useSafeAreaInsets();
   const photo = couple?.coverPhoto;
-  const minHeight = insets.top + (photo ? PHOTO_HEIGHT : VEIL_HEIGHT);
+  const minHeight = isCollapsed ? 0 : insets.top + (photo ? PHOTO_HEIGHT : VEIL_HEIGHT);
 
   return (
     <View style={[styles.hero, { minHeight, paddingTop: insets.top + spacing.sm }]}>

@@ -5,13 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
-import { TabHeader } from '../../components/Header';
 import { Hero } from '../../components/home/Hero';
 import { HeroScrollScreen } from '../../components/home/HeroScrollScreen';
 import { Timeline } from '../../components/home/Timeline';
 import { UpNext } from '../../components/home/UpNext';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useIsOffline } from '../../hooks/use-connection';
@@ -26,20 +23,13 @@ export function HomeScreen() {
     queries.forEach((query) => void query.refetch());
   }
 
-  // On a small phone, an empty hero would push the retry button under the tab bar.
-  if (couple.isLoadingError) {
-    return (
-      <Screen header={<TabHeader title={t('common.tabs.home')} />}>
-        <ScrollContent refreshQueries={queries}>
-          <ErrorState error={couple.error} onRetry={refetchAll} />
-        </ScrollContent>
-      </Screen>
-    );
-  }
-
   return (
-    <HeroScrollScreen hero={<Hero couple={couple.data} today={today} />} refreshQueries={queries}>
-      {!pendingCards && (
+    <HeroScrollScreen
+      hero={<Hero couple={couple.data} isCollapsed={couple.isLoadingError} today={today} />}
+      refreshQueries={queries}
+    >
+      {couple.isLoadingError && <ErrorState error={couple.error} onRetry={refetchAll} />}
+      {!couple.isLoadingError && !pendingCards && (
         <>
           <SectionLabel>{t('home.upNext')}</SectionLabel>
           <View style={styles.skeleton}>
