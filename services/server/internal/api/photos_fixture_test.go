@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"duvak/server/internal/api/openapi"
 	"duvak/server/internal/apitest"
 )
@@ -26,6 +28,13 @@ func listFilenames(gallery []openapi.Photo) (filenames []string) {
 		filenames = append(filenames, photo.Filename)
 	}
 	return filenames
+}
+
+func listPhotoIDs(gallery []openapi.Photo) (ids []uuid.UUID) {
+	for _, photo := range gallery {
+		ids = append(ids, photo.ID)
+	}
+	return ids
 }
 
 // listOutcomes returns each result's error code, or else its status.
