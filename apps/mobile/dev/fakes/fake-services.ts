@@ -95,10 +95,6 @@ export class FakeShortcuts implements Shortcuts {
     return Promise.resolve();
   }
 
-  clearItems() {
-    return this.setItems([]);
-  }
-
   subscribe(listener: (id: ShortcutId) => void) {
     return this.emitter.subscribe(listener);
   }

@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import { BiometricsOfferSheet } from '../components/auth/BiometricsOfferSheet';
 import { useIconBadgeReset } from '../hooks/use-push';
+import { useShortcutItems } from '../hooks/use-shortcuts';
 import { AuthScreen } from '../screens/auth/AuthScreen';
 import { CoupleTabs } from './CoupleTabs';
 import { accountScreens } from './groups/account-screens';
@@ -34,6 +35,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: 
 export function RootNavigator({ role }: { role: Role | undefined }) {
   const [isReady, setIsReady] = useState(false);
   useIconBadgeReset();
+  useShortcutItems();
 
   return (
     <NavigationContainer

@@ -69,7 +69,6 @@ export interface Shortcut {
 /** The menu that a long press on the app icon opens. Its items outlast the app's process. */
 export interface Shortcuts {
   setItems(items: Shortcut[]): Promise<void>;
-  clearItems(): Promise<void>;
   /**
    * Reports each chosen shortcut once, until the returned function is called. The last one chosen
    * without a listener, as at a cold start, goes to the next listener.

@@ -32,7 +32,6 @@ export function createShortcuts(): Shortcuts {
           icon: Platform.OS === 'ios' ? IOS_ICONS[id] : `shortcut_${id}`,
         })),
       ),
-    clearItems: () => setItems([]),
     subscribe,
   };
 }

@@ -36,7 +36,7 @@ test.each([
 });
 
 test('clears the items', async () => {
-  await createShortcuts().clearItems();
+  await createShortcuts().setItems([]);
 
   expect(setItems).toHaveBeenCalledWith([]);
 });
