@@ -25,9 +25,9 @@ var demoAlbumOptions = []struct {
 	// swatchHex is empty for a model.
 	swatchHex string
 }{
-	{text{"en": "Linen", "tr": "Keten"}, ""},
-	{text{"en": "Leather", "tr": "Deri"}, ""},
-	{text{"en": "Velvet", "tr": "Kadife"}, ""},
+	{text{"en": "Linen, 30 × 30 cm", "tr": "Keten, 30 × 30 cm"}, ""},
+	{text{"en": "Leather, 30 × 40 cm", "tr": "Deri, 30 × 40 cm"}, ""},
+	{text{"en": "Velvet, 25 × 25 cm", "tr": "Kadife, 25 × 25 cm"}, ""},
 	{text{"en": "Ivory", "tr": "Fildişi"}, "#f1e9da"},
 	{text{"en": "Blush", "tr": "Pudra"}, "#e3bfbc"},
 	{text{"en": "Forest", "tr": "Orman yeşili"}, "#2f4a3c"},

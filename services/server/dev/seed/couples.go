@@ -33,13 +33,13 @@ var demoCouples = []demoCouple{
 		partnerNames: []string{"Elif", "Mert"}, phone: "0555 000 00 01", weddingDayOffset: -24, favouriteLimit: 20,
 		stage: store.StageSelection, songCount: 3, links: []demoLink{previewLink, clipLink, photosLink},
 		threads: []demoThread{previewsThread, coverThread, retouchThread}, shopping: elifShopping,
-		design:  &demoDesign{"Linen", "Forest", store.AlbumDesignDraft},
+		design:  &demoDesign{"Linen, 30 × 30 cm", "Forest", store.AlbumDesignDraft},
 		gallery: &demoGallery{maxPhotoCount: photos.MaxPhotosPerCouple, favouriteInterval: 3, maxFavouriteCount: 12},
 	},
 	{
 		partnerNames: []string{"Işıl", "Can"}, phone: "0555 000 00 02", weddingDayOffset: -58, favouriteLimit: 12,
 		stage: store.StageAlbumProduction, songCount: 2, threads: []demoThread{firstPageThread}, shopping: isilShopping,
-		design: &demoDesign{"Velvet", "Burgundy", store.AlbumDesignSubmitted},
+		design: &demoDesign{"Velvet, 25 × 25 cm", "Burgundy", store.AlbumDesignSubmitted},
 		gallery: &demoGallery{
 			startFraction: 0.35, maxPhotoCount: 16, favouriteInterval: 2, maxFavouriteCount: 12, isSubmitted: true,
 		},
@@ -64,7 +64,7 @@ var demoCouples = []demoCouple{
 	{
 		partnerNames: []string{"Nazlı", "Ozan"}, phone: "0555 000 00 07", weddingDayOffset: -96, favouriteLimit: 80,
 		stage: store.StageDelivered, songCount: 3, links: []demoLink{photosLink, filmLink}, shopping: nazliShopping,
-		design: &demoDesign{"Leather", "Tan", store.AlbumDesignAccepted},
+		design: &demoDesign{"Leather, 30 × 40 cm", "Tan", store.AlbumDesignAccepted},
 		gallery: &demoGallery{
 			startFraction: 0.8, maxPhotoCount: 4, favouriteInterval: 1, maxFavouriteCount: 3, isSubmitted: true,
 		},

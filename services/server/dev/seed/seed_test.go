@@ -105,7 +105,7 @@ func TestSeedContentCanBeTurkish(t *testing.T) {
 	notes := apitest.Decode[openapi.GuideNoteList](server.Staff.Get("/guide-notes"), http.StatusOK).Items
 	require.Len(t, notes, 6)
 	assert.Equal(t, "Düğünden bir hafta önce", notes[0].Title)
-	assert.Equal(t, "Keten", apitest.Decode[openapi.AlbumOptionList](server.Staff.Get("/album-options"), http.StatusOK).Items[0].Name)
+	assert.Equal(t, "Keten, 30 × 30 cm", apitest.Decode[openapi.AlbumOptionList](server.Staff.Get("/album-options"), http.StatusOK).Items[0].Name)
 }
 
 func TestUnknownSeedLanguageIsAnError(t *testing.T) {
