@@ -41,11 +41,18 @@ function Header({
   leading,
   titleVariant,
 }: HeaderProps & { leading?: ReactNode; titleVariant: TextVariant }) {
+  // A tab title is one word or two, which must shrink beside its buttons instead of breaking.
+  const isTabTitle = titleVariant === 'title';
   return (
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
-        <Text numberOfLines={2} role="heading" variant={titleVariant}>
+        <Text
+          adjustsFontSizeToFit={isTabTitle}
+          numberOfLines={isTabTitle ? 1 : 2}
+          role="heading"
+          variant={titleVariant}
+        >
           {title}
         </Text>
         {!!subtitle && (
