@@ -20,7 +20,8 @@ const (
 	androidChannelID = "default"
 )
 
-// unregisteredPattern matches what APNs and FCM report for the token of an uninstalled app.
+// unregisteredPattern matches what APNs and FCM report for the token of an uninstalled app. gorush
+// passes on the reason of APNs and the message of FCM, and no error code.
 var unregisteredPattern = regexp.MustCompile(`(?i)unregistered|not.?registered|ExpiredToken|requested entity was not found`)
 
 // GorushSender is the Sender of a gorush instance that has core.sync enabled.
@@ -30,7 +31,9 @@ type GorushSender struct {
 
 type gorushResponse struct {
 	Success string
-	Logs    []struct{ Error string }
+	// Counts is the number of tokens that gorush accepted.
+	Counts int
+	Logs   []struct{ Error string }
 }
 
 // Send implements Sender.
@@ -53,19 +56,22 @@ func (s GorushSender) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return fmt.Errorf("push gateway: %w", err)
 	}
-	return checkResponse(responseBody, message.Token)
+	return checkResponse(responseBody, message)
 }
 
 // encodeRequest puts message.Data under the key "body", where expo-notifications reads it: as an
-// object on iOS, and as JSON text on Android, because FCM data values are strings.
+// object on iOS, and as JSON text on Android, because FCM data values are strings. The collapse id
+// and the tag make a repeated push replace the first one on the phone.
 func (s GorushSender) encodeRequest(message Message) ([]byte, error) {
 	notification := map[string]any{
-		"tokens": []string{message.Token}, "title": message.Title, "message": message.Body, "badge": message.Badge,
+		"tokens": []string{message.Token}, "title": message.Title, "message": message.Body,
 	}
 	if message.Platform == PlatformIOS {
 		notification["platform"] = gorushPlatformIOS
 		notification["topic"] = s.Settings.IOSBundleID
 		notification["sound"] = "default"
+		notification["badge"] = message.Badge
+		notification["collapse_id"] = message.Data.NotificationID
 		notification["data"] = map[string]any{"body": message.Data}
 	} else {
 		encodedData, err := json.Marshal(message.Data)
@@ -76,14 +82,14 @@ func (s GorushSender) encodeRequest(message Message) ([]byte, error) {
 		notification["data"] = map[string]any{"body": string(encodedData)}
 		notification["android"] = map[string]any{
 			"priority":     "high",
-			"notification": map[string]any{"channel_id": androidChannelID},
+			"notification": map[string]any{"channel_id": androidChannelID, "tag": message.Data.NotificationID},
 		}
 	}
 	return json.Marshal(map[string]any{"notifications": []any{notification}})
 }
 
 // checkResponse reads the outcome from the logs, because gorush also answers a failure with 200.
-func checkResponse(body []byte, token string) error {
+func checkResponse(body []byte, message Message) error {
 	var response gorushResponse
 	if json.Unmarshal(body, &response) != nil || response.Success != "ok" {
 		return errors.New("push gateway: response is not a gorush result; check PUSH_GATEWAY_URL")
@@ -94,8 +100,12 @@ func checkResponse(body []byte, token string) error {
 		}
 		if entry.Error != "" {
 			// An APNs transport error quotes a URL that ends with the token.
-			return fmt.Errorf("push gateway: delivery failed: %s", strings.ReplaceAll(entry.Error, token, "[token]"))
+			return fmt.Errorf("push gateway: delivery failed: %s", strings.ReplaceAll(entry.Error, message.Token, "[token]"))
 		}
+	}
+	if response.Counts == 0 {
+		// gorush drops a push for a disabled platform without a log entry.
+		return fmt.Errorf("push gateway: platform=%s is not enabled in gorush", message.Platform)
 	}
 	return nil
 }

@@ -57,7 +57,8 @@ func TestIOSPushHasATopicAndItsDataAsAnObject(t *testing.T) {
 	assert.Equal(t, "Bearer gateway-secret", request.Header.Get("Authorization"))
 	assert.JSONEq(t, `{"notifications": [{
 		"tokens": ["a1b2c3d4"], "platform": 1, "topic": "com.example.app", "title": "Title", "message": "Text",
-		"badge": 2, "sound": "default", "data": {"body": `+encodeJSON(t, pushData)+`}
+		"badge": 2, "sound": "default", "collapse_id": "`+pushData.NotificationID.String()+`",
+		"data": {"body": `+encodeJSON(t, pushData)+`}
 	}]}`, request.Content)
 }
 
@@ -68,8 +69,8 @@ func TestAndroidPushHasAChannelAndItsDataAsText(t *testing.T) {
 	require.NoError(t, sendPush(t, server, push.PlatformAndroid, time.Minute))
 
 	assert.JSONEq(t, `{"notifications": [{
-		"tokens": ["a1b2c3d4"], "platform": 2, "title": "Title", "message": "Text", "badge": 2,
-		"android": {"priority": "high", "notification": {"channel_id": "default"}},
+		"tokens": ["a1b2c3d4"], "platform": 2, "title": "Title", "message": "Text",
+		"android": {"priority": "high", "notification": {"channel_id": "default", "tag": "`+pushData.NotificationID.String()+`"}},
 		"data": {"body": `+encodeJSON(t, encodeJSON(t, pushData))+`}
 	}]}`, (<-server.Requests).Content)
 }
@@ -88,6 +89,15 @@ func TestOtherFailureWithStatus200IsAnErrorWithoutTheToken(t *testing.T) {
 	err := sendPush(t, startFailingWith(t, "Post /3/device/"+deviceToken+": EOF"), push.PlatformIOS, time.Minute)
 
 	assert.EqualError(t, err, "push gateway: delivery failed: Post /3/device/[token]: EOF")
+}
+
+func TestPushThatGorushDropsForADisabledPlatformIsAnError(t *testing.T) {
+	t.Parallel()
+	server := gatewaytest.StartResponding(t, http.StatusOK, `{"counts": 0, "logs": [], "success": "ok"}`)
+
+	err := sendPush(t, server, push.PlatformAndroid, time.Minute)
+
+	assert.EqualError(t, err, "push gateway: platform=android is not enabled in gorush")
 }
 
 func TestResponseOfAnotherServiceIsAnError(t *testing.T) {
