@@ -1,11 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockAppState } from '../../../dev/testing/app-state';
+import { createPhoto } from '../../../dev/testing/factories/photos';
 import { COUPLE_ID } from '../../../dev/testing/factories/sessions';
-import { FakeGallery } from '../../../dev/testing/fake-gallery';
+import { createPage } from '../../../dev/testing/fake-api';
+import { createDeferred, FakeGallery } from '../../../dev/testing/fake-gallery';
 import { pressControl, renderApp } from '../../../dev/testing/render-app';
 import { findHeart, renderGallery } from '../../../dev/testing/render-gallery';
 import { listEventTargets } from '../live-event-targets';
+
+const PHOTOS_ROUTE = 'GET /couples/{coupleId}/photos';
 
 async function renderLiveGallery() {
   const setAppState = mockAppState();
@@ -31,13 +35,13 @@ function waitUntilFavourite(photoNumber: number) {
 
 test('a partner’s heart appears without a request for the photo list', async () => {
   const { api, favouriteOnPartnerPhone, receiveHeartEvents } = await renderLiveGallery();
-  const requestCount = api.listRequests('GET /couples/{coupleId}/photos').length;
+  const requestCount = api.listRequests(PHOTOS_ROUTE).length;
 
   favouriteOnPartnerPhone(2);
   receiveHeartEvents();
 
   await waitUntilFavourite(2);
-  expect(api.listRequests('GET /couples/{coupleId}/photos')).toHaveLength(requestCount);
+  expect(api.listRequests(PHOTOS_ROUTE)).toHaveLength(requestCount);
 });
 
 test('a partner’s heart does not revert a pending tap', async () => {
@@ -64,6 +68,30 @@ test('the socket closes in the background, and a missed change shows on return',
 
   expect(sockets.opened).toHaveLength(2);
   await waitUntilFavourite(3);
+});
+
+test('a new connection does not repeat the request of a loading photo list', async () => {
+  const gallery = new FakeGallery(3);
+  const deferred = createDeferred();
+  gallery.api.setReply(PHOTOS_ROUTE, () => deferred.promise.then(() => createPage(gallery.photos)));
+  const { api, sockets } = await renderGallery(gallery);
+  await waitFor(() => expect(api.listRequests(PHOTOS_ROUTE)).toHaveLength(1));
+
+  gallery.changeSelection({ favouritePhotoIds: ['photo-3'] });
+  sockets.getLatest().acceptConnection();
+  deferred.resolve();
+
+  await waitUntilFavourite(3);
+  expect(api.listRequests(PHOTOS_ROUTE)).toHaveLength(1);
+});
+
+test('photos published before the connection was ready appear', async () => {
+  const { gallery, sockets } = await renderLiveGallery();
+
+  gallery.photos.push(createPhoto(4));
+  sockets.getLatest().acceptConnection();
+
+  expect(await findHeart(4)).toBeOnTheScreen();
 });
 
 test('the socket reopens at once when the network returns', async () => {

@@ -14,8 +14,8 @@ export type ReceivedEvent = Pick<LiveEvent, 'coupleId'> & { type: string };
 interface EventSocketOptions {
   apiUrl: string;
   token: string;
-  /** `startedAt` is when this connection attempt began, in epoch milliseconds. */
-  onReady: (startedAt: number) => void;
+  /** Called for each connection, once no later event can be missed. */
+  onReady: () => void;
   onEvent: (event: ReceivedEvent) => void;
   /** Called when the server refuses or revokes `token`. No reconnection follows. */
   onUnauthenticated: () => void;
@@ -35,7 +35,6 @@ export function openEventSocket(options: EventSocketOptions) {
   let timeout: ReturnType<typeof setTimeout>;
 
   function connect() {
-    const startedAt = Date.now();
     timeout = setTimeout(scheduleReconnect, READY_TIMEOUT_MS);
     socket = new WebSocket(`${options.apiUrl.replace(/^http/, 'ws')}/events`);
     socket.onopen = () => socket.send(JSON.stringify({ token: options.token }));
@@ -45,7 +44,7 @@ export function openEventSocket(options: EventSocketOptions) {
       if (event.type !== 'ready') return options.onEvent(event);
       clearTimeout(timeout);
       failureCount = 0;
-      options.onReady(startedAt);
+      options.onReady();
     };
     socket.onclose = ({ code }) => {
       if (code !== UNAUTHENTICATED_CLOSE_CODE) return scheduleReconnect();

@@ -1,4 +1,4 @@
-import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryClient, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
 /** The events of one server transaction, and its push, arrive within this delay. */
 export const COALESCE_DELAY_MS = 100;
@@ -43,11 +43,20 @@ export function createRefetchScheduler(queryClient: QueryClient) {
     runningHashes.delete(hash);
   }
 
+  function scheduleRefetch(target: RefetchTarget) {
+    const hash = hashKey(target.queryKey);
+    changedHashes.add(hash);
+    if (!runningHashes.has(hash)) void refetchWhileChanged(hash, target);
+  }
+
   return {
-    scheduleRefetch: (target: RefetchTarget) => {
-      const hash = hashKey(target.queryKey);
-      changedHashes.add(hash);
-      if (!runningHashes.has(hash)) void refetchWhileChanged(hash, target);
+    scheduleRefetch,
+
+    /** Refetches the active queries that match `filters`, and marks the inactive ones as stale. */
+    refetchMissedChanges: (filters?: QueryFilters) => {
+      void queryClient.invalidateQueries({ ...filters, refetchType: 'none' });
+      const activeQueries = queryClient.getQueryCache().findAll({ ...filters, type: 'active' });
+      for (const { queryKey } of activeQueries) scheduleRefetch({ queryKey });
     },
 
     cancelRefetches: () => {
@@ -57,16 +66,4 @@ export function createRefetchScheduler(queryClient: QueryClient) {
       runningHashes.clear();
     },
   };
-}
-
-/**
- * Refetches what can have changed while no socket was open. A query that is loading, or that has
- * loaded since `connectionStartedAt`, is only marked stale, so a cold start requests nothing twice.
- */
-export async function refetchMissedChanges(queryClient: QueryClient, connectionStartedAt: number) {
-  await queryClient.invalidateQueries({ refetchType: 'none' });
-  await queryClient.refetchQueries(
-    { type: 'active', predicate: ({ state }) => state.dataUpdatedAt < connectionStartedAt },
-    { cancelRefetch: false },
-  );
 }
