@@ -1,12 +1,8 @@
-import type { NotificationPage } from '@duvak/api-types';
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-
 import { readResponse } from '../services/api-client';
 import { useApi } from '../stores/account-scope';
 import { badgeKeys } from './use-badges';
 import { useInvalidatingMutation } from './use-invalidating-mutation';
-
-const PAGE_SIZE = 30;
+import { usePagedList } from './use-paged-list';
 
 export const notificationKeys = {
   list: ['notifications'] as const,
@@ -14,23 +10,12 @@ export const notificationKeys = {
 
 const READ_STATE_KEYS = [notificationKeys.list, badgeKeys.all];
 
-function flattenPages({ pages }: InfiniteData<NotificationPage>) {
-  return pages.flatMap((page) => page.items);
-}
-
 /** Newest first. */
 export function useNotifications() {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: notificationKeys.list,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      readResponse(
-        api.GET('/notifications', { params: { query: { cursor, limit: PAGE_SIZE } }, signal }),
-      ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
-  });
+  return usePagedList(notificationKeys.list, (query, signal) =>
+    readResponse(api.GET('/notifications', { params: { query }, signal })),
+  );
 }
 
 export function useMarkNotificationRead() {

@@ -1,31 +1,20 @@
-import type {
-  Message,
-  ThreadDetail,
-  ThreadInput,
-  ThreadPage,
-  ThreadStatus,
-} from '@duvak/api-types';
+import type { Message, ThreadDetail, ThreadInput, ThreadStatus } from '@duvak/api-types';
 import { useIsFocused } from '@react-navigation/native';
 import {
   focusManager,
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
-  type QueryKey,
 } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { readResponse } from '../services/api-client';
 import { useApi } from '../stores/account-scope';
-import { createAttempt, type Attempt } from '../utils/idempotency';
 import { badgeKeys } from './use-badges';
 import { useIsOffline } from './use-connection';
 import { useInvalidatingMutation } from './use-invalidating-mutation';
-
-const PAGE_SIZE = 30;
+import { usePagedList } from './use-paged-list';
 
 export const threadKeys = {
   all: ['threads'] as const,
@@ -35,30 +24,9 @@ export const threadKeys = {
   detail: (threadId: string) => ['threads', 'detail', threadId] as const,
 };
 
-export type ThreadListQuery = ReturnType<typeof useThreadPages>;
-
-function useThreadPages(
-  queryKey: QueryKey,
-  fetchPage: (page: { cursor?: string; limit: number }, signal: AbortSignal) => Promise<ThreadPage>,
-) {
-  return useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam: cursor, signal }) => fetchPage({ cursor, limit: PAGE_SIZE }, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: listUniqueThreads,
-  });
-}
-
-/** A thread that moves in the order between two requests can be on both pages. */
-function listUniqueThreads({ pages }: InfiniteData<ThreadPage>) {
-  const threads = pages.flatMap((page) => page.items);
-  return [...new Map(threads.map((thread) => [thread.id, thread])).values()];
-}
-
 export function useCoupleThreads(coupleId: string) {
   const api = useApi();
-  return useThreadPages(threadKeys.couple(coupleId), (query, signal) => {
+  return usePagedList(threadKeys.couple(coupleId), (query, signal) => {
     const params = { path: { coupleId }, query };
     return readResponse(api.GET('/couples/{coupleId}/threads', { params, signal }));
   });
@@ -66,7 +34,7 @@ export function useCoupleThreads(coupleId: string) {
 
 export function useInboxThreads(status: ThreadStatus) {
   const api = useApi();
-  return useThreadPages(threadKeys.inbox(status), (page, signal) =>
+  return usePagedList(threadKeys.inbox(status), (page, signal) =>
     readResponse(api.GET('/threads', { params: { query: { ...page, status } }, signal })),
   );
 }
@@ -82,16 +50,12 @@ export function useThread(threadId: string) {
   });
 }
 
-/** Repeating an input repeats its Idempotency-Key, so a retry opens no second thread. */
 export function useCreateThread(coupleId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
-  const attemptRef = useRef<Attempt>(undefined);
   return useMutation({
-    mutationFn: (body: ThreadInput) => {
-      attemptRef.current = createAttempt(body, attemptRef.current);
-      const header = { 'Idempotency-Key': attemptRef.current.idempotencyKey };
-      const params = { path: { coupleId }, header };
+    mutationFn: ({ body, idempotencyKey }: { body: ThreadInput; idempotencyKey: string }) => {
+      const params = { path: { coupleId }, header: { 'Idempotency-Key': idempotencyKey } };
       return readResponse(api.POST('/couples/{coupleId}/threads', { params, body }));
     },
     onSuccess: (thread) => queryClient.setQueryData(threadKeys.detail(thread.id), thread),

@@ -1,4 +1,4 @@
-import type { Message } from '@duvak/api-types';
+import type { Message, ThreadCategory } from '@duvak/api-types';
 import { createStore } from 'zustand';
 
 import { cacheSentMessage, invalidateThreads } from '../hooks/use-threads';
@@ -7,11 +7,15 @@ import { createAttempt, type Attempt } from '../utils/idempotency';
 import { normalizeText } from '../utils/text';
 import { createPerSession, type AccountScope } from './account-scope';
 
+const RECORD_NAME = 'outbox';
+
 export interface Draft {
   text?: string;
   photoIds?: string[];
-  /** Set if the content was taken back from a failed message. */
-  failedAttempt?: Attempt;
+  /** Only for a new request. */
+  category?: ThreadCategory;
+  /** Set if the content has been sent before, without a confirmation. */
+  lastAttempt?: Attempt;
 }
 
 /** A reply that the server has not confirmed. */
@@ -20,16 +24,21 @@ export interface OutboxMessage extends Attempt {
   text: string;
   photoIds: string[];
   createdAt: string;
-  /** Unset while the message is being sent. */
+  status: 'sending' | 'failed';
+  /** The cause of a failure. It is unknown after a restart. */
   error?: unknown;
 }
 
-export interface OutboxState {
-  /** By thread id, or by route key for a new request. */
+interface OutboxRecord {
+  /** By thread id, or by the id that `useRequestDraft` gives a new request. */
   drafts: Record<string, Draft | undefined>;
   /** Oldest first. */
   messages: OutboxMessage[];
+}
+
+export interface OutboxState extends OutboxRecord {
   updateDraft: (draftId: string, changes: Draft) => void;
+  deleteDraft: (draftId: string) => void;
   sendDraft: (threadId: string) => void;
   retryMessage: (idempotencyKey: string) => void;
   /** Moves a failed message to the start of its thread's draft. */
@@ -40,18 +49,29 @@ export interface OutboxState {
 
 export const getOutboxStore = createPerSession(createOutboxStore);
 
-function createOutboxStore({ api, queryClient, sessionSignal: signal }: AccountScope) {
+/** No request outlasts a restart, so each message is stored as failed. */
+function createRecord({ drafts, messages }: OutboxState): OutboxRecord {
+  return {
+    drafts,
+    messages: messages.map((message) => ({ ...message, status: 'failed', error: undefined })),
+  };
+}
+
+function createOutboxStore({ api, queryClient, records, sessionSignal: signal }: AccountScope) {
+  const record = records.values.get(RECORD_NAME) as OutboxRecord | undefined;
   // One request at a time, so that the server stores replies in the order of writing.
   let queue = Promise.resolve();
 
-  return createStore<OutboxState>((set, get) => {
+  const store = createStore<OutboxState>((set, get) => {
     function findFailedMessage(key: string) {
-      return get().messages.find(({ idempotencyKey, error }) => idempotencyKey === key && error);
+      return get().messages.find(
+        ({ idempotencyKey, status }) => idempotencyKey === key && status === 'failed',
+      );
     }
 
-    function setError(key: string, error: unknown) {
+    function setStatus(key: string, status: OutboxMessage['status'], error?: unknown) {
       const messages = get().messages.map((message) =>
-        message.idempotencyKey === key ? { ...message, error } : message,
+        message.idempotencyKey === key ? { ...message, status, error } : message,
       );
       set({ messages });
     }
@@ -68,7 +88,7 @@ function createOutboxStore({ api, queryClient, sessionSignal: signal }: AccountS
         cacheSentMessage(queryClient, await readResponse(call));
         removeMessage(idempotencyKey);
       } catch (error) {
-        setError(idempotencyKey, error);
+        setStatus(idempotencyKey, 'failed', error);
       }
       // After a failure too: the server may have stored a message whose response was lost.
       invalidateThreads(queryClient);
@@ -79,8 +99,8 @@ function createOutboxStore({ api, queryClient, sessionSignal: signal }: AccountS
     }
 
     return {
-      drafts: {},
-      messages: [],
+      drafts: record?.drafts ?? {},
+      messages: record?.messages ?? [],
 
       updateDraft(draftId, changes) {
         set(({ drafts }) => ({
@@ -88,13 +108,22 @@ function createOutboxStore({ api, queryClient, sessionSignal: signal }: AccountS
         }));
       },
 
+      deleteDraft(draftId) {
+        set(({ drafts }) => ({ drafts: { ...drafts, [draftId]: undefined } }));
+      },
+
       sendDraft(threadId) {
-        const { text = '', photoIds = [], failedAttempt } = get().drafts[threadId] ?? {};
+        const { text = '', photoIds = [], lastAttempt } = get().drafts[threadId] ?? {};
         const body = { text: normalizeText(text), photoIds };
         // A double tap finds the draft already empty.
         if (!body.text) return;
-        const createdAt = new Date().toISOString();
-        const message = { ...createAttempt(body, failedAttempt), ...body, threadId, createdAt };
+        const message: OutboxMessage = {
+          ...createAttempt(body, lastAttempt),
+          ...body,
+          threadId,
+          createdAt: new Date().toISOString(),
+          status: 'sending',
+        };
         set(({ drafts, messages }) => ({
           drafts: { ...drafts, [threadId]: undefined },
           messages: [...messages, message],
@@ -105,7 +134,7 @@ function createOutboxStore({ api, queryClient, sessionSignal: signal }: AccountS
       retryMessage(key) {
         const message = findFailedMessage(key);
         if (!message) return;
-        setError(key, undefined);
+        setStatus(key, 'sending');
         enqueueMessage(message);
       },
 
@@ -117,15 +146,18 @@ function createOutboxStore({ api, queryClient, sessionSignal: signal }: AccountS
         get().updateDraft(message.threadId, {
           text: text ? `${message.text}\n${text}` : message.text,
           photoIds: [...new Set([...message.photoIds, ...photoIds])],
-          failedAttempt: { idempotencyKey: key, serializedBody: message.serializedBody },
+          lastAttempt: { idempotencyKey: key, serializedBody: message.serializedBody },
         });
       },
 
       removeDelivered(storedMessages) {
-        set({ messages: listUndelivered(get().messages, storedMessages) });
+        const messages = listUndelivered(get().messages, storedMessages);
+        if (messages.length < get().messages.length) set({ messages });
       },
     };
   });
+  store.subscribe((state) => records.saveRecord(RECORD_NAME, createRecord(state)));
+  return store;
 }
 
 export function listUndelivered(

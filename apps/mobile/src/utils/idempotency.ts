@@ -6,9 +6,9 @@ export interface Attempt {
   serializedBody: string;
 }
 
-/** Reuses the key of `failedAttempt` for an equal `body`. The server refuses it for any other. */
-export function createAttempt(body: object, failedAttempt?: Attempt): Attempt {
+/** Reuses the key of `lastAttempt` for an equal `body`. The server refuses it for any other. */
+export function createAttempt(body: object, lastAttempt?: Attempt): Attempt {
   const serializedBody = JSON.stringify(body);
-  if (failedAttempt?.serializedBody === serializedBody) return failedAttempt;
+  if (lastAttempt?.serializedBody === serializedBody) return lastAttempt;
   return { idempotencyKey: randomUUID(), serializedBody };
 }

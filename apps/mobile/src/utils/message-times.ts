@@ -4,8 +4,6 @@ import moment from 'moment';
 import type { Language } from '../i18n/resources';
 import { formatDate } from './dates';
 
-const MIN_WAITING_TIME_MS = 60_000;
-
 /** Formats the day of `instant` in the device's time zone, with the year if it is not `now`'s. */
 export function formatDayOfYear(instant: string, now: Date, language: Language) {
   return formatDate(
@@ -33,8 +31,9 @@ export function formatListTime(instant: string, now: Date, language: Language) {
   return formatDate(instant, format, language);
 }
 
-/** The minimum also covers a device clock that is behind the server's. */
-export function formatWaitingTime(waitingSince: string, now: Date, language: Language) {
-  const waitingTimeMs = Math.max(moment(now).diff(waitingSince), MIN_WAITING_TIME_MS);
-  return moment.duration(waitingTimeMs).locale(language).humanize();
+/** Shows at least one minute, which also covers a device clock that is behind the server's. */
+export function formatWaitingTime(waitingSince: string, now: Date) {
+  const countUnits = (unit: 'days' | 'hours' | 'minutes') => moment(now).diff(waitingSince, unit);
+  const unit = (['days', 'hours'] as const).find((name) => countUnits(name) > 0) ?? 'minutes';
+  return t(`messages.inbox.waiting.${unit}`, { count: Math.max(countUnits(unit), 1) });
 }

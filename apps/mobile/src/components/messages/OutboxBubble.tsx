@@ -24,7 +24,7 @@ export function OutboxBubble({ message, coupleId }: OutboxBubbleProps) {
   );
   return (
     <Bubble isOwn photos={photos} text={message.text}>
-      {message.error ? (
+      {message.status === 'failed' ? (
         <FailureActions message={message} />
       ) : (
         <BubbleCaption>{t('messages.outbox.sending')}</BubbleCaption>
@@ -42,10 +42,11 @@ function FailureActions({ message }: { message: OutboxMessage }) {
   const { t } = useTranslation();
   const retryMessage = useOutbox((state) => state.retryMessage);
   const editMessage = useOutbox((state) => state.editMessage);
+  const reason = message.error ? ` ${getSendErrorMessage(message.error, message.photoIds)}` : '';
   return (
     <>
       <Text color="error" role="alert" style={styles.error} variant="secondary">
-        {`${t('messages.outbox.failed')}. ${getSendErrorMessage(message.error, message.photoIds)}`}
+        {`${t('messages.outbox.failed')}.${reason}`}
       </Text>
       <View style={styles.actions}>
         <Button

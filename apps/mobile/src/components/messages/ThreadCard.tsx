@@ -58,12 +58,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, now }: ThreadCardPr
             <ThreadStatusBadge status={thread.status} />
           )}
           {isStaff && waitingSince && (
-            <Badge
-              label={t('messages.inbox.waiting', {
-                duration: formatWaitingTime(waitingSince, now, language),
-              })}
-              tint="warning"
-            />
+            <Badge label={formatWaitingTime(waitingSince, now)} tint="warning" />
           )}
           {unreadCount > 0 && (
             <Badge label={t('messages.list.unread', { count: unreadCount })} tint="accent" />
@@ -81,7 +76,7 @@ export const ThreadCard = memo(function ThreadCard({ thread, now }: ThreadCardPr
 function UnsentBadge({ threadId }: { threadId: string }) {
   const { t } = useTranslation();
   const hasFailure = useOutbox(({ messages }) =>
-    messages.some((message) => message.threadId === threadId && !!message.error),
+    messages.some((message) => message.threadId === threadId && message.status === 'failed'),
   );
   const hasDraft = useOutbox(({ drafts }) => !!drafts[threadId]?.text?.trim());
   if (hasFailure) return <Badge label={t('messages.outbox.failed')} tint="error" />;

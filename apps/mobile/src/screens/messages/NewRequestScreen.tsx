@@ -1,6 +1,7 @@
 import { inputLimits, threadCategoryValues } from '@duvak/api-types';
 import { zodResolver } from '@hookform/resolvers/zod';
 import i18next from 'i18next';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -11,8 +12,8 @@ import { StackHeader } from '../../components/Header';
 import { CategoryPicker } from '../../components/messages/CategoryPicker';
 import { RequestPhotosField } from '../../components/messages/RequestPhotosField';
 import { Screen } from '../../components/Screen';
-import { useAttachments } from '../../hooks/use-outbox';
-import { useCreateThread } from '../../hooks/use-threads';
+import { useOutbox } from '../../hooks/use-outbox';
+import { useRequestDraft } from '../../hooks/use-request-draft';
 import type { ScreenProps } from '../../navigation/stack';
 import { useOwnCoupleId } from '../../stores/account-scope';
 import { showToast } from '../../stores/toast-store';
@@ -31,32 +32,44 @@ type RequestValues = z.infer<typeof requestSchema>;
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>) {
   const { t } = useTranslation();
-  const { category, text = '', photoIds: initialPhotoIds = [] } = route.params ?? {};
   const coupleId = useOwnCoupleId();
-  const createThread = useCreateThread(coupleId);
-  const attachments = useAttachments(coupleId, route.key, initialPhotoIds);
-  const { photoIds } = attachments;
-  const { control, formState, handleSubmit } = useForm<RequestValues>({
+  const { draftId, draft, isEdited, attachments, sendDraft } = useRequestDraft(
+    coupleId,
+    route.params,
+  );
+  const updateDraft = useOutbox((state) => state.updateDraft);
+  const { control, formState, handleSubmit, subscribe } = useForm<RequestValues>({
     resolver: zodResolver(requestSchema),
-    defaultValues: { category, text },
+    defaultValues: { category: draft.category, text: draft.text ?? '' },
   });
   const { field: categoryField, fieldState } = useController({ control, name: 'category' });
-  const hasNewPhotos = photoIds.some((photoId) => !initialPhotoIds.includes(photoId));
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, type }) => {
+          // Other updates carry the values too, and would restore the draft of a sent request.
+          if (type === 'change') updateDraft(draftId, values);
+        },
+      }),
+    [subscribe, updateDraft, draftId],
+  );
 
   async function sendRequest(input: RequestValues) {
     try {
-      const thread = await createThread.mutateAsync({ ...input, photoIds });
+      const thread = await sendDraft(input);
       showToast(t('messages.request.sent'));
       if (navigation.isFocused()) navigation.replace('Thread', { threadId: thread.id });
     } catch (error) {
-      showToast(getSendErrorMessage(error, photoIds), 'error');
+      showToast(getSendErrorMessage(error, attachments.photoIds), 'error');
     }
   }
 
   return (
     <Screen header={<StackHeader title={t('messages.request.title')} />}>
       <FormBody
-        hasUnsavedInput={!!formState.dirtyFields.text || hasNewPhotos}
+        hasUnsavedInput={isEdited}
         isSubmitting={formState.isSubmitting}
         onSubmit={() => void handleSubmit(sendRequest)()}
         submitLabel={t('messages.request.send')}

@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { NotificationList } from '../../components/notifications/NotificationList';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useBadges } from '../../hooks/use-badges';
 import { useIsOffline } from '../../hooks/use-connection';
-import { useMarkAllNotificationsRead, useNotifications } from '../../hooks/use-notifications';
+import { useMarkAllNotificationsRead } from '../../hooks/use-notifications';
 import { showErrorToast, showToast } from '../../stores/toast-store';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const query = useNotifications();
   const unreadCount = useBadges().data?.unreadNotificationCount ?? 0;
   const markAllRead = useMarkAllNotificationsRead();
   const isOffline = useIsOffline();
@@ -40,9 +38,7 @@ export function NotificationsScreen() {
   );
   return (
     <Screen header={header}>
-      <QueryView query={query}>
-        {(notifications) => <NotificationList notifications={notifications} query={query} />}
-      </QueryView>
+      <NotificationList />
     </Screen>
   );
 }

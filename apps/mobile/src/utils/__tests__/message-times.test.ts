@@ -13,10 +13,14 @@ it.each([
   expect(formatListTime(instant, NOW, 'en')).toBe(expectedListTime);
 });
 
-it('formats the waiting time in the given language', () => {
-  expect(formatWaitingTime('2027-07-03T21:30:00Z', NOW, 'tr')).toBe('2 gün');
+it.each([
+  ['2027-07-05T20:31:00Z', 'Waiting 59 minutes'],
+  ['2027-07-05T20:30:00Z', 'Waiting 1 hour'],
+  ['2027-07-03T21:30:00Z', 'Waiting 2 days'],
+])('formats the time since %s in its largest whole unit', (waitingSince, expected) => {
+  expect(formatWaitingTime(waitingSince, NOW)).toBe(expected);
 });
 
 it('reports one minute when the device clock is behind the server', () => {
-  expect(formatWaitingTime('2027-07-06T02:00:00Z', NOW, 'en')).toBe('a minute');
+  expect(formatWaitingTime('2027-07-06T02:00:00Z', NOW)).toBe('Waiting 1 minute');
 });

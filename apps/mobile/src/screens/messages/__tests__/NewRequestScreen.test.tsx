@@ -8,8 +8,6 @@ import {
 } from '../../../../dev/testing/fake-thread';
 import { enterText, pressControl } from '../../../../dev/testing/render-app';
 
-jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
-
 const CREATE_ROUTE = 'POST /couples/{coupleId}/threads';
 
 async function renderMessagesTab() {

@@ -11,8 +11,6 @@ import {
 } from '../../../../dev/testing/fake-thread';
 import { enterText, pressControl } from '../../../../dev/testing/render-app';
 
-jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
-
 const COMPOSER_LABEL = 'Write a reply';
 
 async function sendReply(text: string) {
