@@ -8,14 +8,16 @@ type ImageUpload = Omit<FileUpload, 'fieldName'>;
 interface PhotoUpload extends Omit<ImageUpload, 'url'> {
   apiUrl: string;
   batchId: string;
+  scene: string;
 }
 
 /** Sends one file to a batch. Rejects with an `ApiError` unless the server holds the photo. */
 export async function uploadPhoto(
   fileTransfer: FileTransfer,
-  { apiUrl, batchId, ...upload }: PhotoUpload,
+  { apiUrl, batchId, scene, ...upload }: PhotoUpload,
 ) {
-  const url = `${apiUrl}/photo-batches/${batchId}/photos`;
+  const query = scene ? `?scene=${encodeURIComponent(scene)}` : '';
+  const url = `${apiUrl}/photo-batches/${batchId}/photos${query}`;
   const { status, json } = await postFile<UploadResults>(fileTransfer, { ...upload, url });
   const result = json?.results?.[0];
   if (!result) throw createResponseError(status, json);

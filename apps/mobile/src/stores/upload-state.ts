@@ -4,11 +4,16 @@ import type { UploadFile } from '../utils/upload-files';
 
 export type UploadActivity = 'picking' | 'uploading' | 'publishing' | 'discarding';
 
+export interface BatchFile extends UploadFile {
+  /** Fixed when the file is picked. It can be `NO_SCENE`. */
+  scene: string;
+}
+
 /** What this phone knows about one couple's upload. `Couple.openBatch` is the server's view. */
 export interface CoupleUpload {
   /** Undefined while idle. Activities of one couple never overlap. */
   activity?: UploadActivity;
-  files: readonly UploadFile[];
+  files: readonly BatchFile[];
   /** The open batch that received `files`. */
   batchId?: string;
   /** Set once `files` are published. */

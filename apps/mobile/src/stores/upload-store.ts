@@ -10,7 +10,7 @@ import { uploadPhoto } from '../services/photo-upload';
 import { isPending, isRetryable, type UploadFile } from '../utils/upload-files';
 import { createPerSession, type AccountScope } from './account-scope';
 import { showErrorToast, showToast } from './toast-store';
-import { createUploadState, type UploadActivity } from './upload-state';
+import { createUploadState, type BatchFile, type UploadActivity } from './upload-state';
 
 /** Per couple. It bounds memory and leaves bandwidth for the rest of the app. */
 export const MAX_CONCURRENT_UPLOADS = 3;
@@ -37,15 +37,16 @@ function createUploadStore(scope: AccountScope) {
     updateUpload(coupleId, { activity: undefined });
   }
 
-  async function pickAndUpload(coupleId: string) {
+  async function pickAndUpload(coupleId: string, scene: string) {
     const images = await services.imagePicker.pickImages({ isMultiple: true });
     if (images.length === 0 || sessionSignal.aborted) return;
 
     const { files, batchId, publishedCount } = getUpload(coupleId);
     const earlierFiles = publishedCount === undefined ? files : [];
-    const newFiles = images.map((image): UploadFile => ({
+    const newFiles = images.map((image): BatchFile => ({
       id: nextFileId++,
       image,
+      scene,
       status: 'queued',
     }));
     setUpload(coupleId, { activity: 'uploading', batchId, files: [...earlierFiles, ...newFiles] });
@@ -93,7 +94,7 @@ function createUploadStore(scope: AccountScope) {
   async function uploadFile(
     coupleId: string,
     batchId: string,
-    file: UploadFile,
+    file: BatchFile,
     signal: AbortSignal,
   ) {
     const isThisFile = ({ id }: UploadFile) => id === file.id;
@@ -102,6 +103,7 @@ function createUploadStore(scope: AccountScope) {
       const status = await uploadPhoto(services.fileTransfer, {
         apiUrl,
         batchId,
+        scene: file.scene,
         headers: authHeaders,
         file: file.image,
         onProgress: (fraction) => setProgress(file.id, fraction),
@@ -163,8 +165,8 @@ function createUploadStore(scope: AccountScope) {
 
   return {
     store,
-    addPhotos: (coupleId: string) =>
-      runActivity(coupleId, 'picking', () => pickAndUpload(coupleId)),
+    addPhotos: (coupleId: string, scene: string) =>
+      runActivity(coupleId, 'picking', () => pickAndUpload(coupleId, scene)),
     retryFiles: (coupleId: string) =>
       runActivity(coupleId, 'uploading', () => {
         updateFiles(coupleId, isRetryable, { status: 'queued' });

@@ -13,11 +13,12 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Row } from '../Row';
-import type { UploadPanelProps } from './panel-props';
+import type { PickingPanelProps } from './panel-props';
 import { UploadOutcome } from './UploadOutcome';
+import { UploadSceneField } from './UploadSceneField';
 
 /** The choices for photos that are not published, whichever phone uploaded them. */
-export function OpenBatchPanel({ couple, upload }: UploadPanelProps) {
+export function OpenBatchPanel({ couple, upload, scene, onChangeScene }: PickingPanelProps) {
   const { t } = useTranslation();
   const { addPhotos, retryFiles, publishUpload, discardUpload } = useUploadStore();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
@@ -52,6 +53,7 @@ export function OpenBatchPanel({ couple, upload }: UploadPanelProps) {
         />
       )}
       <UploadOutcome coupleId={couple.id} files={files} />
+      <UploadSceneField coupleId={couple.id} onChange={onChangeScene} scene={scene} />
       <View style={styles.choices}>
         {canRetry && (
           <Button
@@ -72,7 +74,7 @@ export function OpenBatchPanel({ couple, upload }: UploadPanelProps) {
           {...choiceProps}
           isLoading={upload.activity === 'picking'}
           label={t('upload.actions.addMore')}
-          onPress={() => void addPhotos(couple.id)}
+          onPress={() => void addPhotos(couple.id, scene)}
           variant="secondary"
         />
         <Button

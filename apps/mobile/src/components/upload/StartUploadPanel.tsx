@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useUploadStore } from '../../hooks/use-upload';
 import { Button } from '../Button';
 import { Row } from '../Row';
-import type { UploadPanelProps } from './panel-props';
+import type { PickingPanelProps } from './panel-props';
 import { UploadOutcome } from './UploadOutcome';
+import { UploadSceneField } from './UploadSceneField';
 
 /** Starts an upload, below the outcome of the last published one. */
-export function StartUploadPanel({ couple, upload }: UploadPanelProps) {
+export function StartUploadPanel({ couple, upload, scene, onChangeScene }: PickingPanelProps) {
   const { t } = useTranslation();
   const { addPhotos } = useUploadStore();
 
@@ -31,13 +32,14 @@ export function StartUploadPanel({ couple, upload }: UploadPanelProps) {
         />
       )}
       <UploadOutcome coupleId={couple.id} files={upload.files} />
+      <UploadSceneField coupleId={couple.id} onChange={onChangeScene} scene={scene} />
       <Button
         icon={ImagePlus}
         isCompact
         isLoading={upload.activity === 'picking'}
         label={t('upload.actions.start')}
         needsConnection
-        onPress={() => void addPhotos(couple.id)}
+        onPress={() => void addPhotos(couple.id, scene)}
         variant={couple.photoCount === 0 ? 'primary' : 'secondary'}
       />
     </>

@@ -7,3 +7,10 @@ export interface UploadPanelProps {
   couple: Couple;
   upload: CoupleUpload;
 }
+
+/** The props of the states in which staff can pick photos. */
+export interface PickingPanelProps extends UploadPanelProps {
+  /** The scene of the photos that are picked next. It can be `NO_SCENE`. */
+  scene: string;
+  onChangeScene: (scene: string) => void;
+}

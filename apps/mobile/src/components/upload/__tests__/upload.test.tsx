@@ -4,7 +4,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StartedUpload } from '../../../../dev/fakes/fake-services';
 import { createCouple } from '../../../../dev/testing/factories/couples';
 import { createPage, createProblemResponse, failNetwork } from '../../../../dev/testing/fake-api';
-import { API_URL, pressControl } from '../../../../dev/testing/render-app';
+import { API_URL, enterText, pressControl } from '../../../../dev/testing/render-app';
 import { createCoupleApi, renderCoupleDetail } from '../../../../dev/testing/staff-couples';
 import { MAX_CONCURRENT_UPLOADS } from '../../../stores/upload-store';
 
@@ -19,6 +19,9 @@ function createResponse(result: Omit<UploadResult, 'filename'> = { uploadStatus:
 
 function createUploadApi(couple?: Couple) {
   return createCoupleApi(couple)
+    .setReply('GET /couples/{coupleId}/scenes', {
+      items: [{ name: 'Ceremony', photoCount: 2, publishedPhotoCount: 2 }],
+    })
     .setReply(OPEN_ROUTE, { id: 'batch-1', photoCount: 0 })
     .setReply(PUBLISH_ROUTE, { id: 'batch-1', photoCount: 5 })
     .setReply(DISCARD_ROUTE, () => undefined);
@@ -30,9 +33,16 @@ async function pressAndFlush(name: string) {
   await act(() => Promise.resolve(fireEvent.press(button)));
 }
 
+async function chooseNewScene(name: string) {
+  await pressControl(/^Scene for the next photos/);
+  await enterText('New scene', name);
+  await pressAndFlush('Use new scene');
+}
+
 /** Picks files named 1.jpg to FILE_COUNT.jpg on the detail screen. */
-async function startUpload(fileCount: number, api = createUploadApi()) {
+async function startUpload(fileCount: number, api = createUploadApi(), scene?: string) {
   const { services } = await renderCoupleDetail(api);
+  if (scene) await chooseNewScene(scene);
   services.imagePicker.images = Array.from({ length: fileCount }, (_, index) => ({
     uri: `file:///${index + 1}.jpg`,
     filename: `${index + 1}.jpg`,
@@ -268,5 +278,44 @@ describe('a batch that was left open', () => {
     await pressControl('Discard upload');
 
     expect(await screen.findByText(/already published or discarded/)).toBeOnTheScreen();
+  });
+});
+
+describe('scenes', () => {
+  function getScene({ url }: StartedUpload) {
+    return new URL(url).searchParams.get('scene');
+  }
+
+  it('sends the chosen scene with each file', async () => {
+    const { uploads, findUpload } = await startUpload(2, createUploadApi(), 'Kına & Nikâh #1');
+    await findUpload(1);
+
+    expect(uploads.map(getScene)).toEqual(['Kına & Nikâh #1', 'Kına & Nikâh #1']);
+  });
+
+  it('keeps the scene of a failed file through Add more and Retry', async () => {
+    const { uploads, findUpload, respondInOrder } = await startUpload(
+      1,
+      createUploadApi(),
+      'Henna',
+    );
+    await respondInOrder([PROXY_ERROR]);
+    await pressControl('Scene for the next photos, Henna');
+    await pressControl(/Ceremony/, 'radio');
+    await pressAndFlush('Add more');
+    await respondInOrder([createResponse()], 1);
+    await pressAndFlush('Retry');
+    await findUpload(2);
+
+    expect(uploads.map(getScene)).toEqual(['Henna', 'Ceremony', 'Henna']);
+  });
+
+  it('offers the scene of an unfinished upload after a return to the couple', async () => {
+    const { respondInOrder } = await startUpload(1, createUploadApi(), 'Henna');
+    await respondInOrder([PROXY_ERROR]);
+    await pressControl('Back');
+    await pressControl(/Elif & Mert/);
+
+    expect(await screen.findByLabelText('Scene for the next photos, Henna')).toBeOnTheScreen();
   });
 });
