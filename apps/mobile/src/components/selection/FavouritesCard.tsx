@@ -1,5 +1,7 @@
 import type { Couple, SelectionStatus } from '@duvak/api-types';
 import { spacing, type Tint } from '@duvak/theme';
+import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,6 +25,7 @@ const STATUS_TINTS: Record<SelectionStatus, Tint> = {
 /** Shows staff a couple's selection. It renders nothing while the couple has no photos. */
 export function FavouritesCard({ couple }: { couple: Couple }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const reopening = useReopenSelection(couple.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const { favouriteCount: count, favouriteLimit: limit, selectionStatus: status } = couple;
@@ -56,13 +59,26 @@ export function FavouritesCard({ couple }: { couple: Couple }) {
           {t('gallery.noFavourites.staff')}
         </Text>
       )}
-      {status === 'submitted' && (
-        <Button
-          isCompact
-          label={t('gallery.reopen.action')}
-          onPress={() => setIsConfirming(true)}
-          variant="secondary"
-        />
+      {count > 0 && (
+        <View style={styles.actions}>
+          <Button
+            icon={Copy}
+            isCompact
+            label={t('selectionExport.title')}
+            onPress={() => navigation.navigate('SelectionExport', { coupleId: couple.id })}
+            style={styles.action}
+            variant={status === 'submitted' ? 'primary' : 'secondary'}
+          />
+          {status === 'submitted' && (
+            <Button
+              isCompact
+              label={t('gallery.reopen.action')}
+              onPress={() => setIsConfirming(true)}
+              style={styles.action}
+              variant="secondary"
+            />
+          )}
+        </View>
       )}
       <ConfirmSheet
         confirmLabel={t('gallery.reopen.confirm')}
@@ -86,4 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });

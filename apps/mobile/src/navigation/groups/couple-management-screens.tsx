@@ -8,6 +8,7 @@ import { CreateCoupleScreen } from '../../screens/staff/CreateCoupleScreen';
 import { DesignReviewScreen } from '../../screens/staff/DesignReviewScreen';
 import { EditCoupleScreen } from '../../screens/staff/EditCoupleScreen';
 import { LinkEditorScreen } from '../../screens/staff/LinkEditorScreen';
+import { SelectionExportScreen } from '../../screens/staff/SelectionExportScreen';
 import { UploadFilesScreen } from '../../screens/staff/UploadFilesScreen';
 import { Stack } from '../stack';
 
@@ -21,6 +22,7 @@ export type CoupleManagementParamList = {
   CoupleLinks: { coupleId: string };
   /** Creates a link if `link` is omitted. */
   LinkEditor: { coupleId: string; link?: DeliveryLink };
+  SelectionExport: { coupleId: string };
   UploadFiles: { coupleId: string };
 };
 
@@ -34,6 +36,7 @@ export const coupleManagementScreens = (
     <Stack.Screen component={CoupleSongsScreen} name="CoupleSongs" />
     <Stack.Screen component={CoupleLinksScreen} name="CoupleLinks" />
     <Stack.Screen component={LinkEditorScreen} name="LinkEditor" />
+    <Stack.Screen component={SelectionExportScreen} name="SelectionExport" />
     <Stack.Screen component={UploadFilesScreen} name="UploadFiles" />
   </Stack.Group>
 );
