@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     ['react-native-localize', { locales: ['en', 'tr'] }],
     './plugins/with-android-light-theme.ts',
     './plugins/with-android-release-signing.ts',
+    './plugins/with-android-storage-limit.ts',
     './plugins/with-optional-google-services.ts',
   ],
 };
