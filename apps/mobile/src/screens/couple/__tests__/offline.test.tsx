@@ -171,6 +171,17 @@ describe('queued taps', () => {
   });
 });
 
+it('warns before an offline sign-out that queued taps are lost and pushes can continue', async () => {
+  const { services } = await renderGallery(new FakeGallery(3));
+  await tapOffline(services, [1, 2]);
+
+  await pressControl('More', 'tab');
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/^2 changes .* will lose them/)).toBeOnTheScreen();
+  expect(screen.getByText(/may keep getting your notifications/)).toBeOnTheScreen();
+});
+
 it('shows, keeps and sends nothing of a couple that signed out', async () => {
   const gallery = new FakeGallery(3);
   const services = await storeGallery(gallery);
