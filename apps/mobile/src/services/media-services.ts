@@ -75,5 +75,6 @@ export interface ImagePrefetch {
 export interface ImageCache {
   /** Stores on disk the images that are missing. A failed image is skipped until the next call. */
   prefetchImages(prefetch: ImagePrefetch): Promise<void>;
+  /** Also deletes the temporary files, which include each shared photo. */
   clearImages(): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 
 import type { ImageCache, ImagePrefetch } from '../device-services';
 import { fileTransfer } from './file-transfer-service';
+import { deleteAllTemporaryFiles } from './temporary-files';
 
 /** Leaves connections free for the images on screen. */
 const CONCURRENT_DOWNLOAD_COUNT = 3;
@@ -22,6 +23,7 @@ export const imageCache: ImageCache = {
 
   async clearImages() {
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    deleteAllTemporaryFiles();
   },
 };
 
@@ -37,7 +39,8 @@ async function cacheImage(path: string, { apiUrl, headers, signal }: ImagePrefet
     signal,
   });
   try {
-    await Image.writeToCacheAsync(uri, path);
+    // After a sign-out, the write would follow `clearImages`.
+    if (!signal.aborted) await Image.writeToCacheAsync(uri, path);
   } finally {
     fileTransfer.deleteTemporaryFile(uri);
   }

@@ -7,16 +7,17 @@ import { Directory, File, Paths } from 'expo-file-system';
  */
 const UNSAFE_FILENAME_CHARACTERS = /[/\\"\r\n[\]|^]/g;
 
+const ROOT_DIRECTORY_NAME = 'temporary';
+
 let isPreviousLaunchPurged = false;
 
 /** Returns a path that ends in `filename`, in a new directory. The file does not exist yet. */
 export function createTemporaryPath(filename: string) {
-  const rootDirectory = new Directory(Paths.cache, 'temporary');
   // A shared file cannot be deleted when its sheet closes, so the next launch does it.
-  if (!isPreviousLaunchPurged && rootDirectory.exists) rootDirectory.delete();
+  if (!isPreviousLaunchPurged) deleteAllTemporaryFiles();
   isPreviousLaunchPurged = true;
 
-  const directory = new Directory(rootDirectory, randomUUID());
+  const directory = new Directory(Paths.cache, ROOT_DIRECTORY_NAME, randomUUID());
   directory.create({ intermediates: true });
   return new File(directory, filename.replace(UNSAFE_FILENAME_CHARACTERS, '_'));
 }
@@ -24,4 +25,9 @@ export function createTemporaryPath(filename: string) {
 export function deleteTemporaryFile(uri: string) {
   const directory = new File(uri).parentDirectory;
   if (directory.exists) directory.delete();
+}
+
+export function deleteAllTemporaryFiles() {
+  const rootDirectory = new Directory(Paths.cache, ROOT_DIRECTORY_NAME);
+  if (rootDirectory.exists) rootDirectory.delete();
 }

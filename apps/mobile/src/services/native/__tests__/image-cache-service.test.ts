@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 
+import { mockFiles } from '../../../../dev/testing/mock-file-system';
 import { fileTransfer } from '../file-transfer-service';
 import { imageCache } from '../image-cache-service';
 
@@ -13,6 +14,10 @@ jest.mock('expo-image', () => ({
     clearMemoryCache: jest.fn(),
   },
 }));
+jest.mock('expo-crypto', () => ({}));
+jest.mock('expo-file-system', () =>
+  jest.requireActual<object>('../../../../dev/testing/mock-file-system'),
+);
 jest.mock('../file-transfer-service', () => ({
   fileTransfer: { downloadFile: jest.fn(), deleteTemporaryFile: jest.fn() },
 }));
@@ -69,6 +74,26 @@ test('starts no further download after an abort', async () => {
   await prefetch;
 
   expect(transfer.downloadFile.mock.calls).toHaveLength(3);
+});
+
+test('caches no download that completes after an abort', async () => {
+  const controller = new AbortController();
+  transfer.downloadFile.mockImplementation(() => {
+    controller.abort();
+    return Promise.resolve('file:///image.jpg');
+  });
+
+  await prefetchImages(['/1'], controller.signal);
+
+  expect(mockCachedUris.size).toBe(0);
+});
+
+test('deletes shared photos with the cache', async () => {
+  mockFiles.set('file:///cache/temporary/uuid/IMG_0001.jpg', 'jpeg');
+
+  await imageCache.clearImages();
+
+  expect(mockFiles.size).toBe(0);
 });
 
 test('clears the disk cache and the memory cache', async () => {
