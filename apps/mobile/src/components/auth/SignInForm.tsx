@@ -53,6 +53,8 @@ export function SignInForm({ initialPhoneE164 = '' }: { initialPhoneE164?: strin
   }
 
   function submitForm() {
+    // The keyboard's Go key stays enabled while the button is disabled.
+    if (signIn.isPending || isLocked) return;
     void handleSubmit((input) => {
       setFailure(null);
       signIn.mutate(input, { onError: (error) => showSignInError(error, input.phone) });

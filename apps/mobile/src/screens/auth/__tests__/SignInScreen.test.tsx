@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes';
+import { flushPromises } from '../../../../dev/testing/app-storage';
 import { createSession } from '../../../../dev/testing/factories/sessions';
 import { createProblemResponse, failNetwork, FakeApi } from '../../../../dev/testing/fake-api';
 import { enterText, pressControl, renderApp } from '../../../../dev/testing/render-app';
@@ -47,6 +48,17 @@ describe('signing in', () => {
 
     expect(await screen.findByText(/isn’t a valid phone number/)).toBeOnTheScreen();
     expect(api.listRequests('POST /auth/login')).toEqual([]);
+  });
+
+  it('ignores the keyboard’s Go key while a request is pending', async () => {
+    const { api } = await renderWithLoginReply(() => new Promise(() => {}));
+    await submitSignIn();
+    await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+    await act(flushPromises);
+
+    expect(api.listRequests('POST /auth/login')).toHaveLength(1);
   });
 
   it('signs in on a retry after the API was unreachable', async () => {
