@@ -5,13 +5,14 @@ import { useCouple } from './use-couples';
 import { useDeliveryLinks } from './use-delivery-links';
 import { useGuideNotes } from './use-guide-notes';
 import { useSongs } from './use-songs';
-import { useStudio } from './use-studio';
+import { useLoadedStudioToday, useStudio } from './use-studio';
 
 /** Starts all requests of Home at once. Only the couple is required to show the screen. */
 export function useHome() {
   const coupleId = useOwnCoupleId();
   const couple = useCouple(coupleId);
   const studio = useStudio();
+  const today = useLoadedStudioToday();
   const albumOptions = useAlbumOptions();
   const songs = useSongs(coupleId);
   const guideNotes = useGuideNotes();
@@ -31,7 +32,7 @@ export function useHome() {
 
   return {
     couple,
-    today: studio.data?.today,
+    today,
     /** Undefined while loading, so that the cards appear together. */
     pendingCards: areCardsLoading ? undefined : pendingCards,
     hasMissingCards: cardQueries.some((query) => query.isLoadingError),

@@ -2,7 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { readResponse } from '../services/api-client';
 import { useAppScope } from '../stores/app-scope';
-import { toCalendarDate } from '../utils/dates';
+import { addDays, countDaysBetween, toCalendarDate } from '../utils/dates';
+import { useIsOffline } from './use-connection';
+import { useCurrentTime } from './use-current-time';
 
 export const studioKeys = {
   all: ['studio'] as const,
@@ -16,7 +18,17 @@ export function useStudio() {
   });
 }
 
+/** Returns the studio's date once it has loaded. Offline, it advances with the device's calendar. */
+export function useLoadedStudioToday() {
+  const { data, dataUpdatedAt } = useStudio();
+  const isOffline = useIsOffline();
+  const now = useCurrentTime();
+  if (!data || !isOffline) return data?.today;
+  const dayCount = countDaysBetween(toCalendarDate(new Date(dataUpdatedAt)), toCalendarDate(now));
+  return addDays(data.today, Math.max(0, dayCount));
+}
+
 /** Returns the studio's calendar date, which decides expiry, or the device's until it has loaded. */
 export function useStudioToday() {
-  return useStudio().data?.today ?? toCalendarDate(new Date());
+  return useLoadedStudioToday() ?? toCalendarDate(new Date());
 }

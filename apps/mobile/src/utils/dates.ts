@@ -35,6 +35,10 @@ export function countDaysBetween(startDate: string, endDate: string) {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
 }
 
+export function addDays(calendarDate: string, dayCount: number) {
+  return moment.utc(calendarDate).add(dayCount, 'days').format(CALENDAR_DATE_FORMAT);
+}
+
 export function isInCurrentYear(calendarDate: string) {
   return moment(calendarDate).isSame(moment(), 'year');
 }
