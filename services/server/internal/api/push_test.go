@@ -168,6 +168,20 @@ func TestPushSurvivesAGatewayOutageAndARestart(t *testing.T) {
 	assert.Equal(t, []string{"phone-1"}, listTokens(runPushJobs(server)))
 }
 
+func TestPushIsNotRetriedOnceItsNotificationIsRead(t *testing.T) {
+	t.Parallel()
+	server, couple := startWithQueuedPush(t)
+	server.Pushes.SetFailure(errors.New("gateway is unreachable"))
+	instance := server.StartInstance()
+	server.WaitUntil(`SELECT EXISTS (SELECT FROM river_job WHERE kind = 'push' AND cardinality(errors) > 0)`)
+	instance.Stop()
+
+	couple.Post("/notifications/read", nil).RequireStatus(http.StatusNoContent)
+	server.Pushes.SetFailure(nil)
+
+	assert.Empty(t, runPushJobs(server))
+}
+
 func TestWithoutAGatewayNotificationsAreInAppOnly(t *testing.T) {
 	t.Parallel()
 	server, couple := startWithCouple(t)

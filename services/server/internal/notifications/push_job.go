@@ -37,13 +37,17 @@ func (s *Service) RunPushJob(ctx context.Context, job *river.Job[PushArgs]) erro
 	if s.PushSender == nil {
 		return river.JobCancel(errors.New("no push gateway is configured"))
 	}
-	message, err := s.buildPush(ctx, job.Args)
+	message, isRead, err := s.buildPush(ctx, job.Args)
 	if errors.Is(err, apperror.ErrNotFound) {
 		// The device no longer accepts pushes, or the notification is deleted.
 		return nil
 	}
 	if err != nil {
 		return err
+	}
+	// A first attempt is always sent, so that one partner's reading does not silence the other phone.
+	if isRead && job.Attempt > 1 {
+		return nil
 	}
 	err = s.PushSender.Send(ctx, message)
 	if errors.Is(err, push.ErrUnregistered) {
@@ -72,18 +76,18 @@ func (s *Service) enqueuePushes(ctx context.Context, tx *store.Tx, notification 
 	return nil
 }
 
-func (s *Service) buildPush(ctx context.Context, args PushArgs) (push.Message, error) {
+func (s *Service) buildPush(ctx context.Context, args PushArgs) (message push.Message, isRead bool, err error) {
 	device, err := s.Store.GetPushDevice(ctx, args.SessionID, s.Clock.Now())
 	if err != nil {
-		return push.Message{}, err
+		return push.Message{}, false, err
 	}
 	notification, err := s.Store.GetNotification(ctx, args.AccountID, args.NotificationID)
 	if err != nil {
-		return push.Message{}, err
+		return push.Message{}, false, err
 	}
 	badges, err := s.Store.GetBadges(ctx, args.AccountID)
 	if err != nil {
-		return push.Message{}, err
+		return push.Message{}, false, err
 	}
 	text := formatPushText(notification, device.Language)
 	return push.Message{
@@ -99,5 +103,5 @@ func (s *Service) buildPush(ctx context.Context, args PushArgs) (push.Message, e
 			CoupleID:       notification.CoupleID,
 			AccountID:      notification.AccountID,
 		},
-	}, nil
+	}, notification.IsRead, nil
 }
