@@ -28,8 +28,13 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colors.background },
 };
 
-// Without `flex`, a card can grow to its content, and a list in it then mounts every cell.
-const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  // Without `presentation`, a screen above the photo viewer's modal is also presented as a modal.
+  presentation: 'card',
+  // Without `flex`, a card can grow to its content, and a list in it then mounts every cell.
+  cardStyle: { flex: 1 },
+};
 
 /** Registers only the screens of `role`, or Sign-in while there is none. */
 export function RootNavigator({ role }: { role: Role | undefined }) {

@@ -24,9 +24,8 @@ export type ShopParamList = {
   AddressForm: { address?: Address; isForCheckout?: boolean };
 };
 
-// A screen above the photo viewer is presented as a modal unless it states its presentation.
 export const shopScreens = (
-  <Stack.Group screenOptions={{ presentation: 'card' }}>
+  <Stack.Group>
     <Stack.Screen component={ChooseProductScreen} name="ChooseProduct" />
     <Stack.Screen component={ProductScreen} name="Product" />
     <Stack.Screen component={ProductPhotoScreen} name="ProductPhoto" />
