@@ -21,7 +21,7 @@ export function cacheCart(queryClient: QueryClient, cart: Cart) {
 }
 
 /** A change can fail because the other phone changed the cart, or be stored without a response. */
-function refetchCart(queryClient: QueryClient) {
+export function refetchCart(queryClient: QueryClient) {
   void queryClient.invalidateQueries({ queryKey: cartKeys.all });
 }
 

@@ -14,17 +14,21 @@ import { Touchable } from '../Touchable';
 interface AddressPickerProps {
   addresses: readonly Address[];
   selectedId: string | undefined;
+  /** True while an order to `selectedId` is unanswered. */
+  isLocked: boolean;
   onSelect: (addressId: string) => void;
   onAdd: () => void;
 }
 
-export function AddressPicker({ addresses, selectedId, onSelect, onAdd }: AddressPickerProps) {
+export function AddressPicker(props: AddressPickerProps) {
+  const { addresses, selectedId, isLocked, onSelect, onAdd } = props;
   const { t } = useTranslation();
   return (
     <RowGroup>
       {addresses.map((address) => (
         <Touchable
           aria-checked={address.id === selectedId}
+          disabled={isLocked}
           key={address.id}
           onPress={() => onSelect(address.id)}
           role="radio"
@@ -42,8 +46,8 @@ export function AddressPicker({ addresses, selectedId, onSelect, onAdd }: Addres
       ))}
       <Row
         icon={MapPinPlus}
-        onPress={onAdd}
-        subtitle={t('shop.checkout.addressHint')}
+        onPress={isLocked ? undefined : onAdd}
+        subtitle={t(isLocked ? 'shop.checkout.addressLocked' : 'shop.checkout.addressHint')}
         title={t('addresses.new')}
       />
     </RowGroup>

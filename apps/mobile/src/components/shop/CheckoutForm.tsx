@@ -23,7 +23,7 @@ import { TotalFooter } from './TotalFooter';
 interface CheckoutFormProps {
   currentCart: Cart;
   addresses: readonly Address[];
-  /** Undefined if there is no address. */
+  /** Undefined if no address is selected. */
   addressId: string | undefined;
   onAddressChange: (addressId: string) => void;
   onPlaced: (order: Order) => void;
@@ -33,16 +33,15 @@ export function CheckoutForm(props: CheckoutFormProps) {
   const { currentCart, addresses, addressId, onAddressChange, onPlaced } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkout = useCheckout(currentCart, onPlaced);
+  const checkout = useCheckout({ cart: currentCart, addressId }, onPlaced);
   const { cart } = checkout;
 
   function getDisabledReason() {
     if (hasUnavailableLine(cart)) return t('errors.cart_line_unavailable');
-    return addressId ? undefined : t('shop.checkout.addressRequired');
-  }
-
-  function placeOrder() {
-    if (addressId) checkout.placeOrder(addressId);
+    if (checkout.addressId) return undefined;
+    return t(
+      addresses.length > 0 ? 'shop.checkout.chooseAddress' : 'shop.checkout.addressRequired',
+    );
   }
 
   if (cart.lines.length === 0) {
@@ -64,9 +63,10 @@ export function CheckoutForm(props: CheckoutFormProps) {
         <SectionLabel>{t('shop.checkout.address')}</SectionLabel>
         <AddressPicker
           addresses={addresses}
+          isLocked={checkout.isAddressLocked}
           onAdd={() => navigation.navigate('AddressForm', { isForCheckout: true })}
           onSelect={onAddressChange}
-          selectedId={addressId}
+          selectedId={checkout.addressId}
         />
         <SectionLabel>{t('shop.checkout.summary')}</SectionLabel>
         <RowGroup>
@@ -98,12 +98,12 @@ export function CheckoutForm(props: CheckoutFormProps) {
         label={t('shop.checkout.place')}
         needsConnection
         note={getDisabledReason()}
-        onPress={placeOrder}
+        onPress={checkout.placeOrder}
         totalMinor={cart.totalMinor}
       />
       <PriceChangeSheet
         onClose={checkout.dismissPriceChange}
-        onConfirm={placeOrder}
+        onConfirm={checkout.placeOrder}
         priceChange={checkout.priceChange}
       />
     </>

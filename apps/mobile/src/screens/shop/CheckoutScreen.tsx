@@ -15,9 +15,11 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   const cartQuery = useCart();
   const addressesQuery = useAddresses();
   const addresses = addressesQuery.data;
-  const selectedAddress =
-    addresses?.find(({ id }) => id === route.params.addressId) ??
-    addresses?.find(({ isDefault }) => isDefault);
+  // The default never replaces a chosen address that is missing from the list.
+  const chosenId = route.params.addressId;
+  const selectedAddress = addresses?.find(({ id, isDefault }) =>
+    chosenId ? id === chosenId : isDefault,
+  );
 
   // The server orders its own cart, so checkout waits for the pending quantities.
   const cart = cartQuery.isSyncing ? undefined : cartQuery.data;

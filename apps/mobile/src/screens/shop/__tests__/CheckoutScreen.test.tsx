@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createAddress, createCartLine } from '../../../../dev/testing/factories/shop';
-import { createProblemResponse } from '../../../../dev/testing/fake-api';
+import { createAddress, createCartLine, createOrder } from '../../../../dev/testing/factories/shop';
+import { createProblemResponse, failNetwork } from '../../../../dev/testing/fake-api';
 import { FakeShop, renderShop } from '../../../../dev/testing/fake-shop';
 import { enterText, pressControl } from '../../../../dev/testing/render-app';
 
@@ -12,6 +12,16 @@ async function renderCheckout(addresses = [OTHER_ADDRESS, createAddress()]) {
   const shop = new FakeShop({ lines: [createCartLine()], addresses });
   await renderShop(shop, /^Cart/, 'Checkout');
   await screen.findByRole('button', { name: 'Place order' });
+  return shop;
+}
+
+/** Loses the response to the first order. The next request receives that order. */
+async function renderUnconfirmedCheckout() {
+  const shop = await renderCheckout();
+  shop.api.setReply(PLACE_ORDER, failNetwork);
+  await pressControl('Place order');
+  await screen.findByText(/^We couldn’t confirm your order/);
+  shop.api.setReply(PLACE_ORDER, createOrder());
   return shop;
 }
 
@@ -32,6 +42,46 @@ it('sends one order to the default address on a double tap', async () => {
   expect(await findOrderBodies(shop)).toEqual([
     { addressId: 'address-1', expectedTotalMinor: 90_000 },
   ]);
+});
+
+it('repeats the address and the Idempotency-Key after a lost response', async () => {
+  const shop = await renderUnconfirmedCheckout();
+
+  expect(screen.getByRole('radio', { name: /Ayşe Kaya/ })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /New address/ })).not.toBeOnTheScreen();
+  await pressControl('Place order');
+
+  expect(await findOrderBodies(shop)).toMatchObject([
+    { addressId: 'address-1' },
+    { addressId: 'address-1' },
+  ]);
+  const keys = shop.api
+    .listRequests(PLACE_ORDER)
+    .map(({ headers }) => headers.get('Idempotency-Key'));
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+it('keeps the lines that the partner added between an order and its retry', async () => {
+  const shop = await renderUnconfirmedCheckout();
+  shop.lines = [createCartLine({ id: 'cart-line-2', quantity: 3 })];
+
+  await pressControl('Place order');
+  await pressControl('Done');
+
+  expect(await screen.findByRole('button', { name: 'Cart, 3 items' })).toBeOnTheScreen();
+});
+
+it('asks for an address instead of using the default when the chosen one is deleted', async () => {
+  const shop = await renderCheckout();
+  await pressControl(/Ayşe Kaya/, 'radio');
+  shop.addresses = [createAddress()];
+  shop.api.setReply(PLACE_ORDER, createProblemResponse(404, 'not_found'));
+
+  await pressControl('Place order');
+
+  expect(await screen.findByText(/^That address was deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Choose a delivery address/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Place order' })).toBeDisabled();
 });
 
 it('orders to another saved address', async () => {

@@ -7,8 +7,6 @@ import { FakeShop, renderShop } from '../../../../dev/testing/fake-shop';
 import { pressControl } from '../../../../dev/testing/render-app';
 import { renderGallery } from '../../../../dev/testing/render-gallery';
 
-jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
-
 const ADD_LINE = 'POST /couples/{coupleId}/cart/lines';
 const CANVAS_LINE = { productId: 'product-1', optionId: 'option-1', quantity: 1 };
 const INCREASE = /^Increase quantity/;
