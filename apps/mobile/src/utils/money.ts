@@ -39,6 +39,10 @@ export function calculateTotal(lines: readonly { unitPriceMinor: number; quantit
   return lines.reduce((total, line) => total + line.unitPriceMinor * line.quantity, 0);
 }
 
+export function getLowestPrice(options: readonly { priceMinor: number }[]) {
+  return Math.min(...options.map((option) => option.priceMinor));
+}
+
 /** Reads a typed or pasted price in Turkish or English notation. The caller checks its range. */
 export function parsePrice(input: string): PriceResult {
   const text = input.trim().replace(LIRA_AFFIX, '').trim();

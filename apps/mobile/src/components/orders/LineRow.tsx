@@ -20,6 +20,7 @@ export function LineRow({ line, children }: LineRowProps) {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
   const image = line.image ?? ('productImage' in line ? line.productImage : undefined);
+  const isExcludedFromTotal = 'isAvailable' in line && !line.isAvailable;
   return (
     <View style={styles.row}>
       <View accessible style={styles.summary}>
@@ -36,7 +37,9 @@ export function LineRow({ line, children }: LineRowProps) {
                 price: formatMoney(line.unitPriceMinor),
               })}
             </Text>
-            <Text variant="label">{formatMoney(calculateTotal([line]))}</Text>
+            <Text style={isExcludedFromTotal && styles.excludedPrice} variant="label">
+              {formatMoney(calculateTotal([line]))}
+            </Text>
           </View>
         </View>
       </View>
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: 14 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  excludedPrice: { textDecorationLine: 'line-through' },
   prices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -27,12 +27,12 @@ export function OrderLines({ order }: { order: Order }) {
         ))}
         <View style={styles.summary}>
           <View accessible style={styles.total}>
-            <Text variant="bodyStrong">{t('orders.total')}</Text>
+            <Text variant="bodyStrong">{t('shop.total')}</Text>
             <Text variant="heading">{formatMoney(order.totalMinor)}</Text>
           </View>
           {order.status !== 'cancelled' && (
             <Text color="textSecondary" variant="secondary">
-              {t(`orders.payment.${role}`)}
+              {t(role === 'staff' ? 'orders.staff.paymentNote' : 'shop.paymentNote')}
             </Text>
           )}
         </View>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { getLowestPrice } from '../../utils/money';
 import { ProductThumbnail } from '../orders/ProductThumbnail';
 import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
@@ -27,7 +28,7 @@ export function ProductSection({ title, products }: { title: string; products: P
             subtitle={t('products.summary', {
               count: product.options.length,
               label: product.options[0]?.label,
-              price: formatMoney(Math.min(...product.options.map((option) => option.priceMinor))),
+              price: formatMoney(getLowestPrice(product.options)),
             })}
             title={product.name}
           />

@@ -112,7 +112,10 @@ export function ProductConfigurator({ product, ...imageProps }: ProductConfigura
         cancelLabel={t('shop.add.keepShopping')}
         confirmLabel={t('shop.add.viewCart')}
         isOpen={addLine.isSuccess}
-        message={`${quantity} × ${product.name}`}
+        message={t('orders.lineSummary', {
+          name: product.name,
+          quantity: addLine.variables?.quantity ?? quantity,
+        })}
         onClose={addLine.reset}
         onConfirm={openCart}
         title={t('shop.add.done')}

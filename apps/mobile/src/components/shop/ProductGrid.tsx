@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMoneyFormatter } from '../../hooks/use-money-formatter';
+import { getLowestPrice } from '../../utils/money';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
@@ -40,7 +41,7 @@ export function ProductGrid({ products, getPhotos, onOpen }: ProductGridProps) {
   const getArtSize = useArtSize();
 
   function describePrice({ options }: Product) {
-    const price = formatMoney(Math.min(...options.map((option) => option.priceMinor)));
+    const price = formatMoney(getLowestPrice(options));
     return options.length > 1 ? t('shop.fromPrice', { price }) : price;
   }
 

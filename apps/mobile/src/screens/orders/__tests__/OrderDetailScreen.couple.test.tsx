@@ -25,9 +25,7 @@ test('an order shows its lines, address, total and how it is paid', async () => 
   expect(screen.getByText('2 × 450.00 TRY')).toBeOnTheScreen();
   expect(screen.getAllByText('900.00 TRY')).toHaveLength(2);
   expect(screen.getByText(/34710 Kadıköy \/ İstanbul/)).toBeOnTheScreen();
-  expect(
-    screen.getByText('Payment is settled with the studio, outside the app.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Payment is settled with the studio outside the app.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Confirm order' })).toBeNull();
 });
 
