@@ -34,16 +34,18 @@ export function getTileAspectRatio({ width, height }: Size) {
 /**
  * Breaks `items` into rows of `rowWidth`, in order. A row that would be too high, usually the last,
  * stays unfilled. Appending items changes no row but the last, so a new page moves nothing.
+ * Tiles are numbered from `firstIndex`.
  */
 export function layoutJustifiedRows<Item extends Size>(
   items: readonly Item[],
   rowWidth: number,
   gap: number,
+  firstIndex = 0,
 ): JustifiedRow<Item>[] {
   const targetHeight = Math.min(MAX_TARGET_HEIGHT, rowWidth / TARGET_ROW_ASPECT_RATIO);
   const rows: JustifiedRow<Item>[] = [];
   let rowItems: Item[] = [];
-  let startIndex = 0;
+  let startIndex = firstIndex;
 
   function getFilledHeight(candidates: Item[]) {
     const ratioSum = candidates.reduce((sum, item) => sum + getTileAspectRatio(item), 0);

@@ -1,65 +1,90 @@
 import type { Photo } from '@duvak/api-types';
-import { colors, spacing } from '@duvak/theme';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Gallery, PhotoFilter } from '../../hooks/use-gallery';
+import type { GalleryScenes } from '../../hooks/use-gallery-scenes';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useViewedPhotoStore } from '../../stores/viewed-photo-store';
-import { ErrorState } from '../ErrorState';
+import { NO_SCENE } from '../../utils/scene-names';
+import type { SceneSection } from '../../utils/scene-sections';
+import { NextPageState } from '../NextPageState';
+import { SceneActions, type PhotoManagement } from '../photo-management/SceneActions';
 import { GalleryTile } from './GalleryTile';
 import { JustifiedGrid } from './JustifiedGrid';
+import { SceneHeader } from './SceneHeader';
 
 interface GalleryGridProps {
   gallery: Gallery;
   /** The photos of `gallery` that `filter` shows. */
   photos: readonly Photo[];
   filter: PhotoFilter;
+  /** Without it the grid has no headers. */
+  scenes?: GalleryScenes;
+  management?: PhotoManagement;
   /** The height of the bars that cover the end of the list. */
   bottomInset: number;
 }
 
-export function GalleryGrid({ gallery, photos, filter, bottomInset }: GalleryGridProps) {
-  const { coupleId } = gallery;
+export function GalleryGrid({
+  gallery,
+  photos,
+  filter,
+  scenes,
+  management,
+  bottomInset,
+}: GalleryGridProps) {
+  const { coupleId, hasNextPage } = gallery;
+  const serverScenes = scenes?.serverScenes;
+  const picking = management?.picking;
   const refreshProps = usePullToRefresh([gallery]);
   const viewedPhotoId = useViewedPhotoStore((state) => state.photoId);
 
   const renderTile = useCallback(
     (photo: Photo, index: number) => (
-      <GalleryTile coupleId={coupleId} filter={filter} index={index} photo={photo} />
+      <GalleryTile
+        coupleId={coupleId}
+        filter={filter}
+        index={index}
+        isPicked={picking?.isPicking ? picking.pickedIds.has(photo.id) : undefined}
+        onChangePicked={picking?.setArePicked}
+        photo={photo}
+      />
     ),
-    [coupleId, filter],
+    [coupleId, filter, picking],
   );
 
+  const renderSceneHeader = useCallback(
+    (section: SceneSection<Photo>) => {
+      const loadedCount = section.photos.length;
+      const serverScene = serverScenes?.find(({ name = NO_SCENE }) => name === section.name);
+      const isComplete = !hasNextPage || section.startIndex + loadedCount < photos.length;
+      return (
+        <SceneHeader
+          isFirst={section.startIndex === 0}
+          name={section.name}
+          photoCount={serverScene?.publishedPhotoCount ?? loadedCount}
+        >
+          {management && <SceneActions {...management} isComplete={isComplete} section={section} />}
+        </SceneHeader>
+      );
+    },
+    [serverScenes, hasNextPage, photos.length, management],
+  );
+
+  const nextPageState = (
+    <NextPageState error={gallery.nextPageError} onRetry={() => void gallery.fetchNextPage()} />
+  );
   return (
     <JustifiedGrid
       {...refreshProps}
       centredPhotoId={viewedPhotoId}
       contentContainerStyle={{ paddingBottom: bottomInset }}
-      ListFooterComponent={gallery.hasNextPage ? <NextPageState gallery={gallery} /> : null}
+      jumpSceneName={scenes?.jumpName}
+      ListFooterComponent={hasNextPage ? nextPageState : null}
+      onJumpEnd={scenes?.endJump}
       photos={photos}
+      renderSceneHeader={scenes?.names.length ? renderSceneHeader : undefined}
       renderTile={renderTile}
     />
   );
 }
-
-function NextPageState({ gallery }: { gallery: Gallery }) {
-  const { t } = useTranslation();
-  if (gallery.nextPageError) {
-    return (
-      <ErrorState error={gallery.nextPageError} onRetry={() => void gallery.fetchNextPage()} />
-    );
-  }
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.primary}
-      style={styles.spinner}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  spinner: { padding: spacing.xl },
-});

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import type { PhotoFilter } from '../../hooks/use-gallery';
 import { useSelectionState } from '../../hooks/use-selection';
 import { useAccountScope } from '../../stores/account-scope';
+import { PickerTile } from '../photo-picker/PickerTile';
 import { PhotoTile } from './PhotoTile';
 import { TileHeartButton, TileHeartMarker } from './TileHeart';
 
@@ -15,6 +16,10 @@ interface GalleryTileProps {
   photo: Photo;
   index: number;
   filter: PhotoFilter;
+  /** Defined in the staff's selection mode, where a tap toggles it. */
+  isPicked?: boolean;
+  /** With it, a long press picks the photo. */
+  onChangePicked?: (photos: Photo[], arePicked: boolean) => void;
 }
 
 /** A photo that opens the viewer, with its heart. It is dimmed if it no longer matches `filter`. */
@@ -23,6 +28,8 @@ export const GalleryTile = memo(function GalleryTile({
   photo,
   index,
   filter,
+  isPicked,
+  onChangePicked,
 }: GalleryTileProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,15 +40,29 @@ export const GalleryTile = memo(function GalleryTile({
   );
   const photoLabel = isStaff ? photo.filename : t('gallery.photoNumber', { number: index + 1 });
   const TileHeart = isStaff ? TileHeartMarker : TileHeartButton;
+  const togglePicked = onChangePicked && (() => onChangePicked([photo], !isPicked));
 
   return (
     <>
-      <PhotoTile
-        aria-label={photoLabel}
-        onPress={() => navigation.navigate('PhotoViewer', { coupleId, photoId: photo.id, filter })}
-        photo={photo}
-        style={isDimmed && styles.dimmed}
-      />
+      {togglePicked && isPicked !== undefined ? (
+        <PickerTile
+          isPicked={isPicked}
+          label={photoLabel}
+          onPress={togglePicked}
+          photo={photo}
+          role="checkbox"
+        />
+      ) : (
+        <PhotoTile
+          aria-label={photoLabel}
+          onLongPress={togglePicked}
+          onPress={() =>
+            navigation.navigate('PhotoViewer', { coupleId, photoId: photo.id, filter })
+          }
+          photo={photo}
+          style={isDimmed && styles.dimmed}
+        />
+      )}
       <TileHeart coupleId={coupleId} photoId={photo.id} photoLabel={photoLabel} />
     </>
   );

@@ -1,5 +1,6 @@
 import type { Photo } from '@duvak/api-types';
-import { colors, spacing } from '@duvak/theme';
+import { colors } from '@duvak/theme';
+import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +8,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/use-bottom-inset';
 import { useFilteredPhotos, type Gallery, type PhotoFilter } from '../../hooks/use-gallery';
+import { useGalleryScenes } from '../../hooks/use-gallery-scenes';
 import { useAccountScope } from '../../stores/account-scope';
-import { Chip, ChipBar } from '../Chip';
 import { EmptyState } from '../EmptyState';
 import { Gradient } from '../Gradient';
+import type { PhotoManagement } from '../photo-management/SceneActions';
 import { QueryView } from '../QueryView';
 import { ScrollContent } from '../ScrollContent';
 import { SELECTION_BAR_CLEARANCE, SelectionBar } from '../selection/SelectionBar';
+import { GalleryChips } from './GalleryChips';
 import { GalleryGrid } from './GalleryGrid';
 import { GallerySkeleton } from './GallerySkeleton';
 import { Polaroids } from './Polaroids';
@@ -27,20 +30,25 @@ const FADE_STOPS = [
 interface PhotoBrowserProps {
   gallery: Gallery;
   initialFilter?: PhotoFilter;
+  /** Adds the staff's actions on photos and scenes. */
+  management?: PhotoManagement;
 }
 
 /** The body of a gallery screen in every state. The couple also gets the selection bar. */
-export function PhotoBrowser({ gallery, initialFilter }: PhotoBrowserProps) {
+export function PhotoBrowser({ gallery, ...props }: PhotoBrowserProps) {
   const { t } = useTranslation();
   const { role } = useAccountScope().account;
+  const navigation = useNavigation();
+  const guideAction = { label: t('home.guide'), onPress: () => navigation.navigate('ShootGuide') };
   return (
     <QueryView query={gallery} skeleton={<GallerySkeleton hasFilters />}>
       {(photos) =>
         photos.length > 0 ? (
-          <FilteredPhotos gallery={gallery} initialFilter={initialFilter} photos={photos} />
+          <FilteredPhotos {...props} gallery={gallery} photos={photos} />
         ) : (
           <ScrollContent refreshQueries={[gallery]}>
             <EmptyState
+              action={role === 'couple' ? guideAction : undefined}
               illustration={<Polaroids />}
               message={t(`gallery.empty.${role}.message`)}
               title={t(`gallery.empty.${role}.title`)}
@@ -56,6 +64,7 @@ function FilteredPhotos({
   gallery,
   photos,
   initialFilter = 'all',
+  management,
 }: PhotoBrowserProps & { photos: readonly Photo[] }) {
   const { t } = useTranslation();
   const { role } = useAccountScope().account;
@@ -63,32 +72,25 @@ function FilteredPhotos({
   const filteredPhotos = useFilteredPhotos(gallery.coupleId, photos, filter);
   const hasSelectionBar = role === 'couple';
   const bottomInset = useBottomInset() + (hasSelectionBar ? SELECTION_BAR_CLEARANCE : 0);
-  const heartColor = filter === 'favourites' ? colors.accentInverse : colors.accent;
+  const scenes = useGalleryScenes(gallery, filteredPhotos, filter);
 
   return (
     <>
-      <View style={styles.filters}>
-        <ChipBar>
-          <Chip
-            isSelected={filter === 'all'}
-            label={t('gallery.all')}
-            onPress={() => setFilter('all')}
-          />
-          <Chip
-            isSelected={filter === 'favourites'}
-            label={t('gallery.favourites')}
-            leading={<Heart color={heartColor} fill={heartColor} size={14} />}
-            onPress={() => setFilter('favourites')}
-          />
-        </ChipBar>
-      </View>
+      <GalleryChips
+        filter={filter}
+        isLoadingPages={gallery.hasNextPage && !gallery.nextPageError}
+        onChangeFilter={setFilter}
+        scenes={scenes}
+      />
       {filteredPhotos.length > 0 || gallery.hasNextPage ? (
         <GalleryGrid
           bottomInset={bottomInset}
           filter={filter}
           gallery={gallery}
           key={filter}
+          management={management}
           photos={filteredPhotos}
+          scenes={scenes}
         />
       ) : (
         <ScrollContent refreshQueries={[gallery]}>
@@ -112,7 +114,6 @@ function FilteredPhotos({
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingBottom: spacing.sm },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   barSpace: { height: SELECTION_BAR_CLEARANCE },
 });

@@ -9,9 +9,9 @@ const sceneNameSchema = z.object({
   newName: createTextSchema(inputLimits.RenameSceneInput.newName),
 });
 
-export function useSceneNameForm(initialName = '') {
+export function useSceneNameForm() {
   return useForm({
     resolver: zodResolver(sceneNameSchema),
-    defaultValues: { newName: initialName },
+    defaultValues: { newName: '' },
   });
 }

@@ -7,8 +7,10 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useDateFormatter } from '../../hooks/use-date-formatter';
+import { useAccountScope } from '../../stores/account-scope';
 import { setViewedPhotoId } from '../../stores/viewed-photo-store';
 import { FocusedStatusBar } from '../FocusedStatusBar';
+import { PhotoMenu } from '../photo-management/PhotoMenu';
 import { Filmstrip } from './Filmstrip';
 import { getDismissProgress } from './transforms';
 import { ViewerActions } from './ViewerActions';
@@ -24,7 +26,7 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-/** Fills the screen. It stays on the same photo when `photos` changes. */
+/** Fills the screen. It stays on its photo when `photos` changes, or shows the next if that is gone. */
 export function PhotoViewer({
   coupleId,
   photos,
@@ -34,6 +36,7 @@ export function PhotoViewer({
 }: PhotoViewerProps) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
+  const isStaff = useAccountScope().account.role === 'staff';
   const viewport = useSafeAreaFrame();
   const [photoId, setPhotoId] = useState<string | undefined>(initialPhotoId);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
@@ -42,14 +45,10 @@ export function PhotoViewer({
     opacity: 1 - getDismissProgress(dismissY.get(), viewport),
   }));
 
-  const index = useMemo(
-    () =>
-      Math.max(
-        0,
-        photos.findIndex(({ id }) => id === photoId),
-      ),
-    [photos, photoId],
-  );
+  const foundIndex = useMemo(() => photos.findIndex(({ id }) => id === photoId), [photos, photoId]);
+  const [lastFoundIndex, setLastFoundIndex] = useState(0);
+  if (foundIndex !== -1 && foundIndex !== lastFoundIndex) setLastFoundIndex(foundIndex);
+  const index = foundIndex === -1 ? Math.min(lastFoundIndex, photos.length - 1) : foundIndex;
   const showPhoto = useCallback(
     (nextIndex: number) => {
       setPhotoId(photos[nextIndex]?.id);
@@ -88,6 +87,7 @@ export function PhotoViewer({
       <ViewerControls
         dismissY={dismissY}
         isVisible={areControlsVisible}
+        menu={isStaff && photo && <PhotoMenu coupleId={coupleId} key={photo.id} photo={photo} />}
         onClose={onClose}
         subtitle={[photo?.scene, captureTime].filter(Boolean).join(' · ')}
         title={positionText}

@@ -23,6 +23,8 @@ interface ViewerControlsProps {
   isVisible: boolean;
   dismissY: SharedValue<number>;
   onClose: () => void;
+  /** A button at the end of the top bar. */
+  menu?: ReactNode;
   /** The content of the bottom bar. */
   children: ReactNode;
 }
@@ -34,6 +36,7 @@ export function ViewerControls({
   isVisible,
   dismissY,
   onClose,
+  menu,
   children,
 }: ViewerControlsProps) {
   const { t } = useTranslation();
@@ -64,6 +67,7 @@ export function ViewerControls({
             </Text>
           )}
         </View>
+        <View style={styles.menu}>{menu}</View>
       </Animated.View>
       <Animated.View
         aria-hidden={!isVisible}
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
-  titles: { flex: 1, marginRight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  titles: { flex: 1, paddingHorizontal: spacing.sm },
+  menu: { width: sizes.touchTarget },
   bottomBar: { bottom: 0, gap: spacing.xs, paddingTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import type { Photo } from '@duvak/api-types';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState';
@@ -19,8 +20,11 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const isOffline = useIsOffline();
   const gallery = useGallery(coupleId);
   const photos = useRetainedPhotos(coupleId, gallery.data ?? NO_PHOTOS, filter, photoId);
+  // Once open, the viewer outlasts the deletion of the photo that it opened on.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (!hasOpened && photos.some(({ id }) => id === photoId)) setHasOpened(true);
 
-  if (!photos.some(({ id }) => id === photoId)) {
+  if (!hasOpened || photos.length === 0) {
     const isMissing = gallery.data !== undefined && !gallery.hasNextPage;
     const error = isMissing ? new ApiError('not_found', 404) : gallery.error;
     return (

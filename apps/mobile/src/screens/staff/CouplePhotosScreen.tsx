@@ -1,30 +1,33 @@
-import { useTranslation } from 'react-i18next';
+import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 
 import { PhotoBrowser } from '../../components/gallery/PhotoBrowser';
-import { StackHeader } from '../../components/Header';
+import { CouplePhotosHeader } from '../../components/photo-management/CouplePhotosHeader';
+import { PickedPhotosActions } from '../../components/photo-management/PickedPhotosActions';
+import { RenameSceneSheet } from '../../components/scenes/RenameSceneSheet';
 import { Screen } from '../../components/Screen';
-import { SelectionCounter } from '../../components/selection/SelectionCounter';
-import { useCouple } from '../../hooks/use-couples';
 import { useGallery } from '../../hooks/use-gallery';
+import { usePhotoPicking } from '../../hooks/use-photo-picking';
 import type { ScreenProps } from '../../navigation/stack';
-import { formatPartnerNames } from '../../utils/text';
 
 export function CouplePhotosScreen({ route }: ScreenProps<'CouplePhotos'>) {
-  const { t } = useTranslation();
   const { coupleId, filter } = route.params;
-  const couple = useCouple(coupleId).data;
   const gallery = useGallery(coupleId);
+  const picking = usePhotoPicking(gallery.data);
+  const [renamedScene, setRenamedScene] = useState<string>();
+  const management = useMemo(() => ({ picking, onRenameScene: setRenamedScene }), [picking]);
+  // Back leaves the selection mode first.
+  usePreventRemove(picking.isPicking, picking.stopPicking);
 
-  const header = (
-    <StackHeader
-      subtitle={gallery.data && t('common.photoCount', { count: gallery.photoCount })}
-      title={couple ? formatPartnerNames(couple.partnerNames) : t('common.tabs.gallery')}
-      trailing={gallery.data && <SelectionCounter coupleId={coupleId} />}
-    />
-  );
   return (
-    <Screen header={header}>
-      <PhotoBrowser gallery={gallery} initialFilter={filter} />
+    <Screen header={<CouplePhotosHeader gallery={gallery} picking={picking} />}>
+      <PhotoBrowser gallery={gallery} initialFilter={filter} management={management} />
+      <PickedPhotosActions coupleId={coupleId} picking={picking} />
+      <RenameSceneSheet
+        coupleId={coupleId}
+        name={renamedScene}
+        onClose={() => setRenamedScene(undefined)}
+      />
     </Screen>
   );
 }

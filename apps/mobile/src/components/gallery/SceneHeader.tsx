@@ -1,0 +1,43 @@
+import { sizes, spacing } from '@duvak/theme';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSceneTitleFormatter } from '../../hooks/use-gallery-scenes';
+import { Text } from '../Text';
+
+interface SceneHeaderProps {
+  name: string;
+  photoCount: number;
+  isFirst: boolean;
+  /** A button after the count. */
+  children?: ReactNode;
+}
+
+export function SceneHeader({ name, photoCount, isFirst, children }: SceneHeaderProps) {
+  const { t } = useTranslation();
+  const formatSceneTitle = useSceneTitleFormatter();
+  return (
+    <View style={[styles.header, !isFirst && styles.afterScene]}>
+      <Text role="heading" style={styles.title} variant="section">
+        {formatSceneTitle(name)}
+      </Text>
+      <Text color="textSecondary" variant="secondary">
+        {t('common.photoCount', { count: photoCount })}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
+  afterScene: { marginTop: spacing.md },
+  title: { flex: 1, paddingVertical: spacing.xs },
+});
