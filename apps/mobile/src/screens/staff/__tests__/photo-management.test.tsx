@@ -41,7 +41,7 @@ describe('the selection mode', () => {
   });
 
   it.each([
-    [/^Portraits.*2 photos/, 'Portraits'],
+    ['2 photos', 'Portraits'],
     ['No scene', undefined],
   ])('moves a photo to the option %s', async (option, expectedScene) => {
     const { gallery } = await openPhotos();
