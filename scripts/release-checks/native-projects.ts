@@ -5,7 +5,7 @@ import path from 'node:path';
 import { generateNativeProjects } from '../support/prebuild';
 import { APP_DIRECTORY, readCommandLines } from '../support/process';
 
-const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins'];
+const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'src'];
 const PROJECT_DIRECTORIES = ['ios', 'android'];
 
 /** project.pbxproj has random ids. The other files come from `pod install`. */
