@@ -21,6 +21,10 @@ test('offline gallery, viewer and the permission sheet', async ({ openApp, t }) 
 
   await page.getByRole('button', { name: t('common.actions.close') }).click();
   await captureScreen(page, 'offline-gallery');
+
+  await page.getByRole('tab', { name: t('common.tabs.more') }).click();
+  await page.getByRole('button', { name: t('settings.signOut.action') }).click();
+  await captureScreen(page, 'offline-sign-out');
 });
 
 test('offline cold start before the gallery has loaded', async ({ openApp, t }) => {
