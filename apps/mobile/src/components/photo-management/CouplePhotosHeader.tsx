@@ -34,7 +34,7 @@ export function CouplePhotosHeader({ gallery, picking }: CouplePhotosHeaderProps
   );
   return (
     <StackHeader
-      subtitle={gallery.data && summary}
+      subtitle={isPicking ? names : gallery.data && summary}
       title={isPicking ? t('photoManagement.select.count', { count: pickedIds.size }) : names}
       trailing={modeButton}
     />
