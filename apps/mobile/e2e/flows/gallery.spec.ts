@@ -39,7 +39,7 @@ test('acceptance check 5: a third heart at a limit of 2 shows "Limit reached"', 
   await getHeart(page, 3).click();
 
   await expect(page.getByText('Limit reached')).toBeVisible();
-  await expect(page.getByText('2 / 2')).toBeVisible();
+  await expect(page.getByText('2 / 2', { exact: true })).toBeVisible();
   await expect(getHeart(page, 3)).not.toBeChecked();
   await expect
     .poll(() =>
