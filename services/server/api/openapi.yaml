@@ -1156,6 +1156,8 @@ paths:
       description: |
         Returns 422 `option_label_repeated`, with `field`.
       x-roles: [staff]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:
@@ -2424,7 +2426,7 @@ components:
           maxItems: 3
           uniqueItems: true
           items: { type: string, format: uuid }
-      example: { category: delivery, text: When will the film be ready? }
+      example: { category: delivery, text: 'When will the film be ready?' }
 
     MessageInput:
       type: object

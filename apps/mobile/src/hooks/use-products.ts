@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { readResponse } from '../services/api-client';
 import { useApi } from '../stores/account-scope';
+import { useIdempotencyKey } from './use-idempotency-key';
 import { useInvalidatingMutation } from './use-invalidating-mutation';
 
 export const productKeys = {
@@ -20,11 +21,12 @@ export function useProducts() {
 
 /** Creates a product if `productId` is undefined. */
 export function useSaveProduct(productId: string | undefined) {
+  const sendWithKey = useIdempotencyKey();
   return useInvalidatingMutation([productKeys.all], (api, body: ProductInput) =>
-    readResponse(
-      productId
-        ? api.PUT('/products/{productId}', { params: { path: { productId } }, body })
-        : api.POST('/products', { body }),
-    ),
+    productId
+      ? readResponse(api.PUT('/products/{productId}', { params: { path: { productId } }, body }))
+      : sendWithKey(body, (header) =>
+          readResponse(api.POST('/products', { params: { header }, body })),
+        ),
   );
 }

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"context"
 
+	"duvak/server/internal/auth"
 	"duvak/server/internal/shop"
 	"duvak/server/internal/store"
 )
@@ -87,7 +88,7 @@ func (s *seeder) seedProducts(ctx context.Context) error {
 		for _, option := range demo.options {
 			input.Options = append(input.Options, store.ProductOption{Label: option.label[s.language], PriceMinor: option.priceMinor})
 		}
-		product, err := s.services.Shop.CreateProduct(ctx, input)
+		product, err := s.services.Shop.CreateProduct(ctx, auth.Identity{}, input, nil)
 		if err != nil {
 			return err
 		}

@@ -19,7 +19,7 @@ func (s *Server) ListProducts(ctx context.Context, _ openapi.ListProductsRequest
 }
 
 func (s *Server) CreateProduct(ctx context.Context, request openapi.CreateProductRequestObject) (openapi.CreateProductResponseObject, error) {
-	product, err := s.Shop.CreateProduct(ctx, toProductInput(*request.Body))
+	product, err := s.Shop.CreateProduct(ctx, getIdentity(ctx), toProductInput(*request.Body), request.Params.IdempotencyKey)
 	if err != nil {
 		return nil, err
 	}

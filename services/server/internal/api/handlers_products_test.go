@@ -70,3 +70,14 @@ func TestInvalidOptionsAreRefusedWithTheirField(t *testing.T) {
 		assert.Equal(t, &testCase.expectedField, problem.Field)
 	}
 }
+
+func TestRetriedProductIsCreatedOnce(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+
+	for range 2 {
+		postWithKey(t, server.Staff, "/products", productInput).RequireStatus(http.StatusCreated)
+	}
+
+	assert.Len(t, listProducts(server.Staff), 1)
+}

@@ -9,7 +9,9 @@ import (
 	"github.com/google/uuid"
 
 	"duvak/server/internal/apperror"
+	"duvak/server/internal/auth"
 	"duvak/server/internal/events"
+	"duvak/server/internal/idempotency"
 	"duvak/server/internal/store"
 )
 
@@ -28,9 +30,17 @@ func (s *Service) ListProducts(ctx context.Context, includesInactive bool) ([]st
 }
 
 // CreateProduct adds a product.
-func (s *Service) CreateProduct(ctx context.Context, input ProductInput) (store.Product, error) {
+func (s *Service) CreateProduct(ctx context.Context, staff auth.Identity, input ProductInput, idempotencyKey *string) (store.Product, error) {
+	request := idempotency.Request{AccountID: staff.AccountID, Key: idempotencyKey, Content: []any{"create_product", input}}
 	return events.ChangeSharedContent(ctx, s.Store, events.TypeProducts, func(tx *store.Tx) (store.Product, error) {
-		return saveProduct(ctx, tx, store.NewID(), input)
+		productID, err := idempotency.CreateOnce(ctx, tx, request, func(productID uuid.UUID) error {
+			_, err := saveProduct(ctx, tx, productID, input)
+			return err
+		})
+		if err != nil {
+			return store.Product{}, err
+		}
+		return tx.GetProduct(ctx, productID)
 	})
 }
 
