@@ -8,8 +8,13 @@ const KEY_PREFIX = 'offline:';
 /** Raise it when a stored shape changes, and convert the earlier formats in `loadRecord`. */
 const FORMAT_VERSION = 1;
 
-/** The record with the queued favourite taps. Only it outlasts an expired session. */
+/** The record with the queued favourite taps. */
 export const SELECTION_RECORD_NAME = 'selection';
+/** The record with the drafts and unsent messages. */
+export const OUTBOX_RECORD_NAME = 'outbox';
+
+/** The server has no copy of these, so they outlast an expired session. */
+const UNSENT_RECORD_NAMES = [SELECTION_RECORD_NAME, OUTBOX_RECORD_NAME];
 
 interface Envelope {
   formatVersion: number;
@@ -91,7 +96,7 @@ export function createOfflineStorage(imageCache: ImageCache) {
     closeAccount: (reason: 'signedOut' | 'expired') => {
       openRecords = null;
       const isKept = (key: string) =>
-        reason === 'expired' && key.split(/[:#]/)[2] === SELECTION_RECORD_NAME;
+        reason === 'expired' && UNSENT_RECORD_NAMES.includes(key.split(/[:#]/)[2] ?? '');
       return enqueueOperation(() =>
         Promise.allSettled([
           deleteKeys((key) => key.startsWith(KEY_PREFIX) && !isKept(key)),

@@ -3,11 +3,10 @@ import { createStore } from 'zustand';
 
 import { cacheSentMessage, invalidateThreads } from '../hooks/use-threads';
 import { readResponse } from '../services/api-client';
+import { OUTBOX_RECORD_NAME } from '../services/offline-storage';
 import { createAttempt, type Attempt } from '../utils/idempotency';
 import { normalizeText } from '../utils/text';
 import { createPerSession, type AccountScope } from './account-scope';
-
-const RECORD_NAME = 'outbox';
 
 export interface Draft {
   text?: string;
@@ -58,7 +57,7 @@ function createRecord({ drafts, messages }: OutboxState): OutboxRecord {
 }
 
 function createOutboxStore({ api, queryClient, records, sessionSignal: signal }: AccountScope) {
-  const record = records.values.get(RECORD_NAME) as OutboxRecord | undefined;
+  const record = records.values.get(OUTBOX_RECORD_NAME) as OutboxRecord | undefined;
   // One request at a time, so that the server stores replies in the order of writing.
   let queue = Promise.resolve();
 
@@ -156,7 +155,7 @@ function createOutboxStore({ api, queryClient, records, sessionSignal: signal }:
       },
     };
   });
-  store.subscribe((state) => records.saveRecord(RECORD_NAME, createRecord(state)));
+  store.subscribe((state) => records.saveRecord(OUTBOX_RECORD_NAME, createRecord(state)));
   return store;
 }
 

@@ -59,14 +59,15 @@ it('leaves nothing after sign-out, also of writes that were queued or come later
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-it('keeps only the selection after the session expires', async () => {
+it('keeps only unsent taps and text after the session expires', async () => {
   const { saveRecord, closeAccount } = await openStorage();
+  saveRecord('outbox', 3);
   saveRecord('selection', 1);
   saveRecord('query:["studio"]', 2);
 
   await closeAccount('expired');
 
-  expect([...(await openStorage()).values]).toEqual([['selection', 1]]);
+  expect(Object.fromEntries((await openStorage()).values)).toEqual({ outbox: 3, selection: 1 });
 });
 
 it('deletes the records and images of one account when another opens', async () => {
