@@ -99,8 +99,6 @@ interface SharedItem {
   uri?: string;
   mimeType?: string;
   text?: string;
-  filename?: string;
-  content?: string;
 }
 
 export class FakeShareSheet implements ShareSheet {
@@ -113,10 +111,6 @@ export class FakeShareSheet implements ShareSheet {
 
   shareText(text: string) {
     return this.recordItem({ text });
-  }
-
-  shareTextFile(file: SharedItem) {
-    return this.recordItem(file);
   }
 
   private recordItem(item: SharedItem) {

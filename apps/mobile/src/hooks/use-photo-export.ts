@@ -7,12 +7,14 @@ import { useAccountScope } from '../stores/account-scope';
 import { showToast } from '../stores/toast-store';
 import { coupleKeys } from './use-couples';
 
+export type ExportablePhoto = Pick<Photo, 'filename' | 'fullUrl'>;
+
 /** `fullUrl` is always a JPEG, whatever the original was. */
-function getJpegFilename({ filename }: Photo) {
+function getJpegFilename({ filename }: ExportablePhoto) {
   return `${filename.replace(/\.[^.]*$/, '')}.jpg`;
 }
 
-function usePhotoDownload(photo: Photo) {
+function usePhotoDownload(photo: ExportablePhoto) {
   const { apiUrl, authHeaders, queryClient, services } = useAccountScope();
   const [progress, setProgress] = useState(0);
 
@@ -38,7 +40,7 @@ function usePhotoDownload(photo: Photo) {
 }
 
 /** A save continues when the caller unmounts, so the couple can move on to the next photo. */
-export function useSavePhoto(photo: Photo) {
+export function useSavePhoto(photo: ExportablePhoto) {
   const { t } = useTranslation();
   const { services, sessionSignal } = useAccountScope();
   const { fileTransfer, haptics, photoLibrary } = services;
@@ -75,7 +77,7 @@ export function useSavePhoto(photo: Photo) {
 }
 
 /** Unmounting cancels the download, so the sheet never opens over another photo or screen. */
-export function useSharePhoto(photo: Photo) {
+export function useSharePhoto(photo: ExportablePhoto) {
   const { t } = useTranslation();
   const { shareSheet } = useAccountScope().services;
   const { downloadPhoto, progress, resetProgress } = usePhotoDownload(photo);

@@ -59,8 +59,6 @@ export interface ShareSheet {
   /** Do not delete the file afterwards: on Android, the chosen app reads it after this resolves. */
   shareFile(file: { uri: string; mimeType: string }): Promise<void>;
   shareText(text: string): Promise<void>;
-  /** Shares `content` as a UTF-8 file. */
-  shareTextFile(file: { filename: string; mimeType: string; content: string }): Promise<void>;
 }
 
 export interface ImagePrefetch {

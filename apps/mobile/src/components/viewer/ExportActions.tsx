@@ -1,16 +1,15 @@
-import type { Photo } from '@duvak/api-types';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { useExternalLinks } from '../../hooks/use-external-links';
-import { useSavePhoto, useSharePhoto } from '../../hooks/use-photo-export';
+import { useSavePhoto, useSharePhoto, type ExportablePhoto } from '../../hooks/use-photo-export';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { ViewerAction } from './ViewerAction';
 
 /** Save and Share. Their state belongs to one photo, so give each photo its own `key`. */
-export function ExportActions({ photo }: { photo: Photo }) {
+export function ExportActions({ photo }: { photo: ExportablePhoto }) {
   const { t } = useTranslation();
   const openLink = useExternalLinks();
   const save = useSavePhoto(photo);

@@ -1,4 +1,3 @@
-import type { Photo } from '@duvak/api-types';
 import { colors, spacing } from '@duvak/theme';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,8 +47,7 @@ export function OrderImageScreen({ navigation, route }: ScreenProps<'OrderImage'
       >
         <OfflineBanner />
         <View style={styles.actions}>
-          {/* It reads only `filename` and `fullUrl`. */}
-          <ExportActions photo={image as Photo} />
+          <ExportActions photo={image} />
         </View>
       </ViewerControls>
     </View>
