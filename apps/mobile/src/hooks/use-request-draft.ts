@@ -1,5 +1,5 @@
 import type { ThreadInput } from '@duvak/api-types';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 import type { Draft } from '../stores/outbox-store';
@@ -21,12 +21,15 @@ export function useRequestDraft(coupleId: string, prefill: Draft = {}) {
   const createThread = useCreateThread(coupleId);
 
   const shouldKeepRef = useRef(false);
-  useEffect(
-    () => () => {
+  // The screen stays mounted during its closing animation, when the next request can open already.
+  const { key: routeKey } = useRoute();
+  const isOpen = useNavigationState(({ routes }) => routes.some(({ key }) => key === routeKey));
+  useEffect(() => {
+    if (!isOpen) return;
+    return () => {
       if (!shouldKeepRef.current) deleteDraft(draftId);
-    },
-    [deleteDraft, draftId],
-  );
+    };
+  }, [deleteDraft, draftId, isOpen]);
 
   /** Repeating an input repeats its Idempotency-Key, so a retry opens no second thread. */
   async function sendDraft(input: Pick<ThreadInput, 'category' | 'text'>) {
