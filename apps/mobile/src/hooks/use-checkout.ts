@@ -95,7 +95,7 @@ export function useCheckout(currentDraft: OrderDraft, onPlaced: (order: Order) =
     placeOrder,
     isAddressLocked: submittedDraft !== undefined,
     isPlacing: mutation.isPending || mutation.isSuccess,
-    /** True if the last request got no answer, so the order may or may not exist. */
+    /** True if the last request received no response, so the order may or may not exist. */
     isUnconfirmed: isUnanswered(mutation.error),
     priceChange,
     dismissPriceChange: () => setPriceChange(undefined),
