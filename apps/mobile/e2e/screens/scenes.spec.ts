@@ -15,10 +15,10 @@ function pressLastButton(page: Page, name: string) {
 test('scene headers and chips', async ({ openApp, t }) => {
   const page = await openApp(getDemoCoupleLogin(1));
   await page.getByRole('tab', { name: t('common.tabs.gallery') }).click();
-  await page.getByRole('radio', { name: SECOND_SCENE }).waitFor();
+  await page.getByRole('button', { name: SECOND_SCENE }).waitFor();
   await captureScreen(page, 'scenes-gallery');
 
-  await page.getByRole('radio', { name: THIRD_SCENE }).click();
+  await page.getByRole('button', { name: THIRD_SCENE }).click();
   await expect(page.getByRole('heading', { name: THIRD_SCENE })).toBeInViewport();
   await captureScreen(page, 'scenes-jump');
 });
@@ -31,7 +31,7 @@ test('photo management', async ({ openApp, t }) => {
   await captureScreen(page, 'scenes-staff');
 
   await pressLastButton(page, t('photoManagement.rename.action', { name }));
-  const otherName = await page.getByRole('radio', { name: THIRD_SCENE }).innerText();
+  const otherName = await page.getByRole('button', { name: THIRD_SCENE }).innerText();
   await page.getByLabel(t('photoManagement.rename.label')).fill(otherName);
   await captureScreen(page, 'scenes-rename');
   await pressLastButton(page, t('common.actions.cancel'));

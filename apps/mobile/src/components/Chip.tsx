@@ -7,14 +7,16 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  isSelected: boolean;
+  /** Makes the chip a radio button. Without it, the chip is a plain button. */
+  isSelected?: boolean;
   onPress: () => void;
   leading?: ReactNode;
 }
 
 export function Chip({ label, isSelected, onPress, leading }: ChipProps) {
+  const role = isSelected === undefined ? 'button' : 'radio';
   return (
-    <Touchable aria-checked={isSelected} onPress={onPress} role="radio" style={styles.target}>
+    <Touchable aria-checked={isSelected} onPress={onPress} role={role} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {leading}
         <Text color={isSelected ? 'textInverse' : 'text'} variant="chip">

@@ -49,7 +49,6 @@ export function GalleryChips({
         />
         {scenes.names.map((name) => (
           <Chip
-            isSelected={false}
             key={name}
             label={formatSceneTitle(name)}
             leading={

@@ -56,7 +56,7 @@ describe('a scene chip', () => {
     act(() => services.connectivity.setHasNetwork(false));
     expect(screen.queryByLabelText('Photo 71')).toBeNull();
 
-    await pressControl('Ceremony', 'radio');
+    await pressControl('Ceremony', 'button');
 
     expect(await screen.findByLabelText('Photo 71')).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('a scene chip', () => {
     const laterPages = delayLaterPages(gallery);
     await renderGallery(gallery);
 
-    await pressControl('Ceremony', 'radio');
+    await pressControl('Ceremony', 'button');
     laterPages.resolve();
 
     expect(await screen.findByLabelText('Photo 151')).toBeOnTheScreen();
