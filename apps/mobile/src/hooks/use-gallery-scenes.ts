@@ -40,5 +40,5 @@ export function useGalleryScenes(gallery: Gallery, photos: readonly Photo[], fil
 /** Returns a function that gives a scene's title, also for the photos without a scene. */
 export function useSceneTitleFormatter() {
   const { t } = useTranslation();
-  return (name: string) => name || t('gallery.otherPhotos');
+  return useCallback((name: string) => name || t('gallery.otherPhotos'), [t]);
 }

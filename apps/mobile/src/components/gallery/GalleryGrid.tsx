@@ -1,8 +1,9 @@
 import type { Photo } from '@duvak/api-types';
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { Gallery, PhotoFilter } from '../../hooks/use-gallery';
-import type { GalleryScenes } from '../../hooks/use-gallery-scenes';
+import { useSceneTitleFormatter, type GalleryScenes } from '../../hooks/use-gallery-scenes';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { useViewedPhotoStore } from '../../stores/viewed-photo-store';
 import { NO_SCENE } from '../../utils/scene-names';
@@ -18,8 +19,9 @@ interface GalleryGridProps {
   /** The photos of `gallery` that `filter` shows. */
   photos: readonly Photo[];
   filter: PhotoFilter;
-  /** Without it the grid has no headers. */
+  /** Without it the grid has no scene headers. */
   scenes?: GalleryScenes;
+  /** With it, a gallery without scenes also has a header, which holds Select all. */
   management?: PhotoManagement;
   /** The height of the bars that cover the end of the list. */
   bottomInset: number;
@@ -33,7 +35,10 @@ export function GalleryGrid({
   management,
   bottomInset,
 }: GalleryGridProps) {
+  const { t } = useTranslation();
+  const formatSceneTitle = useSceneTitleFormatter();
   const { coupleId, hasNextPage } = gallery;
+  const hasScenes = !!scenes?.names.length;
   const serverScenes = scenes?.serverScenes;
   const picking = management?.picking;
   const refreshProps = usePullToRefresh([gallery]);
@@ -61,14 +66,14 @@ export function GalleryGrid({
       return (
         <SceneHeader
           isFirst={section.startIndex === 0}
-          name={section.name}
           photoCount={serverScene?.publishedPhotoCount ?? loadedCount}
+          title={hasScenes ? formatSceneTitle(section.name) : t('photoManagement.scene.none')}
         >
           {management && <SceneActions {...management} isComplete={isComplete} section={section} />}
         </SceneHeader>
       );
     },
-    [serverScenes, hasNextPage, photos.length, management],
+    [serverScenes, hasNextPage, photos.length, management, hasScenes, formatSceneTitle, t],
   );
 
   const nextPageState = (
@@ -83,7 +88,7 @@ export function GalleryGrid({
       ListFooterComponent={hasNextPage ? nextPageState : null}
       onJumpEnd={scenes?.endJump}
       photos={photos}
-      renderSceneHeader={scenes?.names.length ? renderSceneHeader : undefined}
+      renderSceneHeader={hasScenes || management ? renderSceneHeader : undefined}
       renderTile={renderTile}
     />
   );

@@ -3,24 +3,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useSceneTitleFormatter } from '../../hooks/use-gallery-scenes';
 import { Text } from '../Text';
 
 interface SceneHeaderProps {
-  name: string;
+  title: string;
   photoCount: number;
   isFirst: boolean;
   /** A button after the count. */
   children?: ReactNode;
 }
 
-export function SceneHeader({ name, photoCount, isFirst, children }: SceneHeaderProps) {
+export function SceneHeader({ title, photoCount, isFirst, children }: SceneHeaderProps) {
   const { t } = useTranslation();
-  const formatSceneTitle = useSceneTitleFormatter();
   return (
     <View style={[styles.header, !isFirst && styles.afterScene]}>
       <Text role="heading" style={styles.title} variant="section">
-        {formatSceneTitle(name)}
+        {title}
       </Text>
       <Text color="textSecondary" variant="secondary">
         {t('common.photoCount', { count: photoCount })}

@@ -83,6 +83,7 @@ export function PickedPhotosActions({ coupleId, picking }: PickedPhotosActionsPr
         coupleId={coupleId}
         isLoading={move.isPending}
         isOpen={openSheetName === 'move'}
+        needsConnection
         onChoose={movePhotos}
         onClose={closeSheet}
         title={t('photoManagement.move.title', { count })}

@@ -1,6 +1,7 @@
 import type { Scene } from '@duvak/api-types';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOffline } from '../../hooks/use-connection';
 import { useScenes } from '../../hooks/use-scenes';
 import { findSceneName, NO_SCENE } from '../../utils/scene-names';
 import { Button } from '../Button';
@@ -19,6 +20,8 @@ interface SceneSheetProps extends Omit<SheetProps, 'children'> {
   onChoose: (sceneName: string) => void;
   /** While true, the sheet shows a spinner and ignores choices. */
   isLoading?: boolean;
+  /** While offline, hides the scenes and disables the button, which says why. */
+  needsConnection?: boolean;
 }
 
 /** Lets staff choose one of a couple's scenes, a new scene, or none. */
@@ -27,13 +30,15 @@ export function SceneSheet({
   sceneName,
   onChoose,
   isLoading,
+  needsConnection,
   ...sheetProps
 }: SceneSheetProps) {
   const { t } = useTranslation();
   const { data: scenes, error, refetch } = useScenes(coupleId, sheetProps.isOpen);
+  const isBlocked = useIsOffline() && needsConnection;
 
   function chooseScene(name: string) {
-    if (sheetProps.isOpen && !isLoading) onChoose(name);
+    if (sheetProps.isOpen && !isLoading && !isBlocked) onChoose(name);
   }
 
   function renderOption(name: string, photoCount?: number) {
@@ -51,13 +56,20 @@ export function SceneSheet({
   const isUnsavedScene = !!sceneName && !scenes?.some(({ name }) => name === sceneName);
   return (
     <Sheet {...sheetProps}>
-      <RowGroup>
-        {scenes?.map(({ name, photoCount }) => name && renderOption(name, photoCount))}
-        {isUnsavedScene && renderOption(sceneName)}
-        {renderOption(NO_SCENE)}
-      </RowGroup>
-      {!scenes && <NextPageState error={error} onRetry={() => void refetch()} />}
-      <NewSceneForm isLoading={isLoading} onSubmit={chooseScene} scenes={scenes ?? []} />
+      {!isBlocked && (
+        <RowGroup>
+          {scenes?.map(({ name, photoCount }) => name && renderOption(name, photoCount))}
+          {isUnsavedScene && renderOption(sceneName)}
+          {renderOption(NO_SCENE)}
+        </RowGroup>
+      )}
+      {!isBlocked && !scenes && <NextPageState error={error} onRetry={() => void refetch()} />}
+      <NewSceneForm
+        isLoading={isLoading}
+        needsConnection={needsConnection}
+        onSubmit={chooseScene}
+        scenes={scenes ?? []}
+      />
     </Sheet>
   );
 }
@@ -65,10 +77,11 @@ export function SceneSheet({
 interface NewSceneFormProps {
   scenes: readonly Scene[];
   isLoading?: boolean;
+  needsConnection?: boolean;
   onSubmit: (sceneName: string) => void;
 }
 
-function NewSceneForm({ scenes, isLoading, onSubmit }: NewSceneFormProps) {
+function NewSceneForm({ scenes, isLoading, needsConnection, onSubmit }: NewSceneFormProps) {
   const { t } = useTranslation();
   const form = useSceneNameForm();
   const submitName = () =>
@@ -83,7 +96,12 @@ function NewSceneForm({ scenes, isLoading, onSubmit }: NewSceneFormProps) {
         placeholder={t('photoManagement.scene.example')}
         returnKeyType="done"
       />
-      <Button isLoading={isLoading} label={t('photoManagement.scene.use')} onPress={submitName} />
+      <Button
+        isLoading={isLoading}
+        label={t('photoManagement.scene.use')}
+        needsConnection={needsConnection}
+        onPress={submitName}
+      />
     </>
   );
 }

@@ -9,8 +9,7 @@ const MOVE_ROUTE = 'POST /couples/{coupleId}/photos/move';
 const DELETE_ROUTE = 'POST /couples/{coupleId}/photos/delete';
 const RETOUCHED_FILE = { uri: 'file:///picked/retouched.jpg', filename: 'retouched.jpg' };
 
-async function openPhotos() {
-  const gallery = new FakeSceneGallery({ Portraits: 2, Ceremony: 3 });
+async function openPhotos(gallery = new FakeSceneGallery({ Portraits: 2, Ceremony: 3 })) {
   const api = gallery.api.setReply('GET /couples', () => createPage([gallery.getCouple()]));
   const app = await renderApp({ role: 'staff', api });
   await pressControl(/Elif & Mert/);
@@ -52,6 +51,27 @@ describe('the selection mode', () => {
 
     await screen.findByText(/^1 photo moved/);
     expect(gallery.photos[2]?.scene).toBe(expectedScene);
+  });
+
+  it('selects all photos of a gallery without scenes', async () => {
+    await openPhotos(new FakeSceneGallery({ '': 3 }));
+    await pressControl('Select');
+
+    await pressControl('Select all');
+
+    expect(await screen.findByText('3 selected')).toBeOnTheScreen();
+  });
+
+  it('offers no move once the connection is lost', async () => {
+    const { services } = await openPhotos();
+    longPressPhoto('DSC_0001.jpg');
+    await pressControl('Move to scene');
+    await screen.findByRole('radio', { name: 'No scene' });
+
+    act(() => services.connectivity.setHasNetwork(false));
+
+    expect(await screen.findByRole('button', { name: 'Use new scene' })).toBeDisabled();
+    expect(screen.queryByRole('radio', { name: 'No scene' })).toBeNull();
   });
 
   it('deletes the picked photos after confirmation', async () => {
