@@ -28,7 +28,7 @@ test('export, upload scene and deletion', async ({ openApp, serverUrl, staffApi,
   await page.reload();
   await pressButton(page, /Elif & Mert/);
   await prepareCoupleDeletion(page, t, 'Elif');
-  await pressButton(page, t('selectionExport.deleteCouple.confirm'));
+  await pressButton(page, t('couples.delete.confirm'));
   await page.getByText(t('errors.order_unfinished')).waitFor();
   await captureScreen(page, 'delete-couple-refused');
 

@@ -19,6 +19,6 @@ export async function chooseUploadScene(page: Page, t: TFunction, sceneName: str
 /** Opens the deletion sheet from couple detail, and types `typedName`. */
 export async function prepareCoupleDeletion(page: Page, t: TFunction, typedName: string) {
   await pressButton(page, t('couples.edit.title'));
-  await pressButton(page, t('selectionExport.deleteCouple.action'));
+  await pressButton(page, t('couples.delete.action'));
   await page.getByRole('dialog').getByRole('textbox').fill(typedName);
 }

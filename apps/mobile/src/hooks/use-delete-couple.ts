@@ -50,7 +50,7 @@ export function useDeleteCouple(coupleId: string) {
       }
     },
     onSuccess: () => {
-      showToast(t('selectionExport.deleteCouple.done'));
+      showToast(t('couples.delete.done'));
       cancelUpload(coupleId);
       queryClient.setQueriesData<InfiniteData<CouplePage>>(
         { queryKey: coupleKeys.lists },

@@ -28,9 +28,9 @@ export function DeleteCoupleSheet(props: DeleteCoupleSheetProps) {
   return (
     <Sheet
       isOpen={props.isOpen}
-      message={t('selectionExport.deleteCouple.message')}
+      message={t('couples.delete.message')}
       onClose={props.onClose}
-      title={t('selectionExport.deleteCouple.title', { names })}
+      title={t('couples.delete.title', { names })}
     >
       <TypedConfirmation {...props} />
     </Sheet>
@@ -55,21 +55,21 @@ function TypedConfirmation({
       {error ? (
         <Banner icon={CircleAlert} message={getErrorMessage(error)} tint="error" />
       ) : (
-        <Banner icon={Package} message={t('selectionExport.deleteCouple.ordersRemain')} />
+        <Banner icon={Package} message={t('couples.delete.ordersRemain')} />
       )}
       <TextField
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
-        label={t('selectionExport.deleteCouple.nameLabel', { name })}
+        label={t('couples.delete.nameLabel', { name })}
         onChangeText={setTypedName}
         value={typedName}
       />
       <Button
         isDisabled={!isSameName(typedName, name)}
         isLoading={isDeleting}
-        label={t('selectionExport.deleteCouple.confirm')}
+        label={t('couples.delete.confirm')}
         needsConnection
         // The button stays on screen during the closing animation.
         onPress={() => isOpen && onConfirm()}

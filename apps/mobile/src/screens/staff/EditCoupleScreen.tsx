@@ -40,11 +40,7 @@ export function EditCoupleScreen({ navigation, route }: ScreenProps<'EditCouple'
   }
 
   const deleteButton = coupleQuery.data && (
-    <IconButton
-      icon={Trash}
-      label={t('selectionExport.deleteCouple.action')}
-      onPress={openConfirmation}
-    />
+    <IconButton icon={Trash} label={t('couples.delete.action')} onPress={openConfirmation} />
   );
 
   return (
