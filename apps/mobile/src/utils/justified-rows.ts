@@ -19,7 +19,7 @@ export interface JustifiedRow<Item> {
 const TARGET_ROW_ASPECT_RATIO = 2.45;
 const MAX_TARGET_HEIGHT = 200;
 /** Multiples of the target height. */
-const MAX_HEIGHT_FACTOR = 1.7;
+const MAX_HEIGHT_FACTOR = 1.85;
 const UNFILLED_HEIGHT_FACTOR = 1.2;
 /** A tile holds a 44-point button and leaves an area that opens the photo. */
 const MIN_TILE_SIZE = 56;
@@ -32,8 +32,8 @@ export function getTileAspectRatio({ width, height }: Size) {
 }
 
 /**
- * Breaks `items` into rows of `rowWidth`, in order. A row that would be too high, usually the last,
- * stays unfilled. Appending items changes no row but the last, so a new page moves nothing.
+ * Breaks `items` into rows of `rowWidth`, in order. A row that would be too high stays unfilled.
+ * Appending items changes at most the last two rows, so a new page moves nothing above them.
  * Tiles are numbered from `firstIndex`.
  */
 export function layoutJustifiedRows<Item extends Size>(
@@ -43,43 +43,61 @@ export function layoutJustifiedRows<Item extends Size>(
   firstIndex = 0,
 ): JustifiedRow<Item>[] {
   const targetHeight = Math.min(MAX_TARGET_HEIGHT, rowWidth / TARGET_ROW_ASPECT_RATIO);
-  const rows: JustifiedRow<Item>[] = [];
-  let rowItems: Item[] = [];
-  let startIndex = firstIndex;
 
-  function getFilledHeight(candidates: Item[]) {
-    const ratioSum = candidates.reduce((sum, item) => sum + getTileAspectRatio(item), 0);
-    return (rowWidth - gap * (candidates.length - 1)) / ratioSum;
+  function getFilledHeight(row: Item[]) {
+    const ratioSum = row.reduce((sum, item) => sum + getTileAspectRatio(item), 0);
+    return (rowWidth - gap * (row.length - 1)) / ratioSum;
   }
 
-  function getDeviation(candidates: Item[]) {
-    return Math.abs(Math.log(getFilledHeight(candidates) / targetHeight));
+  function getDeviation(row: Item[]) {
+    return Math.abs(Math.log(getFilledHeight(row) / targetHeight));
   }
 
-  function improvesRow(item: Item) {
-    const extended = [...rowItems, item];
-    const minSize = getFilledHeight(extended) * Math.min(1, ...extended.map(getTileAspectRatio));
-    return minSize >= MIN_TILE_SIZE && getDeviation(extended) < getDeviation(rowItems);
+  function fillsWidth(row: Item[]) {
+    return getFilledHeight(row) <= targetHeight * MAX_HEIGHT_FACTOR;
   }
 
-  function closeRow() {
-    const filledHeight = getFilledHeight(rowItems);
-    const isFilled = filledHeight <= targetHeight * MAX_HEIGHT_FACTOR;
-    const height = isFilled ? filledHeight : targetHeight * UNFILLED_HEIGHT_FACTOR;
-    const tiles = rowItems.map((item, offset) => ({
+  function hasTappableTiles(row: Item[]) {
+    return getFilledHeight(row) * Math.min(1, ...row.map(getTileAspectRatio)) >= MIN_TILE_SIZE;
+  }
+
+  function improvesRow(row: Item[], item: Item) {
+    const extended = [...row, item];
+    return hasTappableTiles(extended) && getDeviation(extended) < getDeviation(row);
+  }
+
+  /** Moves as few items as possible down into an unfilled last row, so that it leaves no gap. */
+  function balanceLastRows(rows: Item[][]) {
+    const [previousRow, lastRow] = rows.slice(-2);
+    if (!previousRow || !lastRow || fillsWidth(lastRow)) return rows;
+
+    for (let keptCount = previousRow.length - 1; keptCount >= 0; keptCount--) {
+      const balancedRows = [
+        previousRow.slice(0, keptCount),
+        [...previousRow.slice(keptCount), ...lastRow],
+      ].filter((row) => row.length > 0);
+      if (balancedRows.every((row) => fillsWidth(row) && hasTappableTiles(row))) {
+        return [...rows.slice(0, -2), ...balancedRows];
+      }
+    }
+    return rows;
+  }
+
+  const rows: Item[][] = [];
+  for (const item of items) {
+    const lastRow = rows.at(-1);
+    if (lastRow && improvesRow(lastRow, item)) lastRow.push(item);
+    else rows.push([item]);
+  }
+
+  let nextIndex = firstIndex;
+  return balanceLastRows(rows).map((row) => {
+    const height = fillsWidth(row) ? getFilledHeight(row) : targetHeight * UNFILLED_HEIGHT_FACTOR;
+    const tiles = row.map((item) => ({
       item,
-      index: startIndex + offset,
+      index: nextIndex++,
       width: height * getTileAspectRatio(item),
     }));
-    rows.push({ height: Math.round(height), tiles });
-    startIndex += rowItems.length;
-    rowItems = [];
-  }
-
-  for (const item of items) {
-    if (rowItems.length > 0 && !improvesRow(item)) closeRow();
-    rowItems.push(item);
-  }
-  if (rowItems.length > 0) closeRow();
-  return rows;
+    return { height: Math.round(height), tiles };
+  });
 }

@@ -48,6 +48,10 @@ it('does not enlarge a single portrait photo to the width of the last row', () =
   expect(row?.height).toBeLessThan(200);
 });
 
+it('moves photos down so that a last portrait photo leaves no gap', () => {
+  expect(listTileCounts([PORTRAIT, PORTRAIT, LANDSCAPE, PORTRAIT])).toEqual([2, 2]);
+});
+
 it('lists every photo once, in order, with its index', () => {
   fc.assert(
     fc.property(photoLists, rowWidths, (photos, rowWidth) => {
@@ -83,10 +87,10 @@ it('fills every row but the last with photos in camera formats', () => {
   );
 });
 
-it('changes no row but the last when a page is appended', () => {
+it('changes at most the last two rows when a page is appended', () => {
   fc.assert(
     fc.property(photoLists, photoLists, rowWidths, (firstPage, secondPage, rowWidth) => {
-      const expected = layoutJustifiedRows(firstPage, rowWidth, GAP).slice(0, -1);
+      const expected = layoutJustifiedRows(firstPage, rowWidth, GAP).slice(0, -2);
       const actual = layoutJustifiedRows([...firstPage, ...secondPage], rowWidth, GAP);
 
       expect(actual.slice(0, expected.length)).toEqual(expected);
