@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import fc from 'fast-check';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -15,6 +16,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual<object>('./MockBottomSheetModal'),
 }));
 
+// A fixed seed makes every run of a property test reproducible.
+fc.configureGlobal({ seed: 20270612 });
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());
